@@ -1,0 +1,64 @@
+const DEVICE_TESTS = '<rootDir>/services/device/**/*.test.{ts,tsx}';
+
+// A .test.ts file here runs without React Native, which is much faster.
+const NODE_TESTS =
+  '<rootDir>/{models,services,test,benchmarks,scripts}/**/*.test.ts';
+
+// Packages that ship untranspiled code or only ES modules.
+const TRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  'uuid',
+  'supercluster',
+  'kdbush',
+  'fast-check',
+  'pure-rand',
+];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/(server|build|test-results)/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createPhoneProject(platform, testMatch) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch,
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+    moduleNameMapper: {
+      '\\.svg$': '<rootDir>/test/setup/SvgFile.ts',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: [NODE_TESTS, `!${DEVICE_TESTS}`],
+    },
+    createPhoneProject('ios', [
+      '<rootDir>/**/*.test.{ts,tsx}',
+      `!${NODE_TESTS}`,
+      DEVICE_TESTS,
+    ]),
+    createPhoneProject('android', [DEVICE_TESTS]),
+  ],
+};

@@ -1,0 +1,14 @@
+const {getDefaultConfig} = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const {resolver, transformer} = config;
+
+transformer.babelTransformerPath =
+  require.resolve('react-native-svg-transformer/expo');
+resolver.assetExts = resolver.assetExts.filter(
+  extension => extension !== 'svg',
+);
+resolver.sourceExts.push('svg', 'sql');
+resolver.blockList.push(/[\\/]\.venv[\\/]/);
+
+module.exports = config;

@@ -1,0 +1,12 @@
+declare module '*.svg' {
+  import type {ComponentType} from 'react';
+  import type {SvgProps} from 'react-native-svg';
+
+  const component: ComponentType<SvgProps>;
+  export default component;
+}
+
+declare module '*.sql' {
+  const statements: string;
+  export default statements;
+}
