@@ -1,0 +1,32 @@
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from './Button';
+import {useDeviceServices} from './DeviceServicesContext';
+import {EmptyState} from './EmptyState';
+import {Screen} from './Screen';
+
+interface RecoveryScreenProps {
+  cause: 'crash' | 'migration';
+  onRetry: () => void;
+}
+
+export function RecoveryScreen({
+  cause,
+  onRetry,
+}: RecoveryScreenProps): ReactElement {
+  const {t} = useTranslation();
+  const deviceServices = useDeviceServices();
+  useEffect(() => deviceServices.hideSplashScreen(), [deviceServices]);
+  return (
+    <Screen hasGradient>
+      <EmptyState
+        icon={LifeBuoy}
+        title={t(`recovery.${cause}Title`)}
+        message={t(`recovery.${cause}Message`)}>
+        <Button label={t('recovery.tryAgain')} onPress={onRetry} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface TappableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A Pressable with the button role and the app's pressed and disabled feedback. */
+export function Tappable({
+  style,
+  ...pressableProps
+}: TappableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.65},
+  disabled: {opacity: 0.45},
+});

@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+
+import {useTheme} from '../../stylesheets/ThemeContext';
+import type {ThemeColor} from '../../stylesheets/themes';
+import {sizes} from '../../stylesheets/tokens';
+import {AppText} from './AppText';
+import type {IconComponent} from './icons';
+import {Tappable} from './Tappable';
+
+interface TextButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconComponent;
+  color?: ThemeColor;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextButton({
+  label,
+  onPress,
+  icon: Icon,
+  color = 'accent',
+  isDisabled = false,
+  style,
+}: TextButtonProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Tappable
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, style]}>
+      {Icon && <Icon size={sizes.smallIcon} color={theme[color]} />}
+      <AppText variant="secondaryBold" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  label: {flexShrink: 1},
+});

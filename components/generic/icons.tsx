@@ -1,0 +1,41 @@
+import type {ComponentType, ReactElement} from 'react';
+import Svg, {Path} from 'react-native-svg';
+
+export interface IconProps {
+  size?: number;
+  color?: string;
+}
+
+/** A Lucide icon or one of ours. */
+export type IconComponent = ComponentType<IconProps>;
+
+export function SurfboardIcon({size = 24, color}: IconProps): ReactElement {
+  return (
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      fill="none"
+      stroke={color}
+      strokeWidth={2}
+      strokeLinecap="round"
+      strokeLinejoin="round">
+      <Path d="M21 3C13.5 3.5 6 9.5 3.5 17.5l3 3C14.5 18 20.5 10.5 21 3Z" />
+      <Path d="M16 8 5 19" />
+    </Svg>
+  );
+}
+
+export function LogoIcon({size = 24, color}: IconProps): ReactElement {
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" fill="none">
+      <Path d="M5.5 11.5a6.5 6.5 0 0 1 13 0Z" fill={color} />
+      <Path
+        d="M2 15.5q2.5-2 5 0t5 0 5 0 5 0M5.5 20q2.17-1.8 4.33 0t4.34 0 4.33 0"
+        stroke={color}
+        strokeWidth={2}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,5 @@
+import * as en from './en';
+
+export const resources = {
+  en: {translation: {...en}},
+};
