@@ -1,0 +1,35 @@
+"""The Celery application: `celery -A glassoff.worker worker` and `... beat`."""
+
+from typing import Any
+
+from celery import Celery
+from celery.signals import worker_process_init
+
+from glassoff.config import get_settings
+from glassoff.database import get_engine
+
+TASK_MODULES: list[str] = []
+
+BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+
+
+def get_celery_settings() -> dict[str, Any]:
+    settings = get_settings()
+    return {
+        "broker_url": str(settings.redis_url),
+        "broker_transport_options": {"global_keyprefix": f"{settings.redis_prefix}:"},
+        "broker_connection_max_retries": None,
+        "task_ignore_result": True,
+        "task_acks_late": True,
+        "beat_schedule": BEAT_SCHEDULE,
+    }
+
+
+@worker_process_init.connect
+def discard_inherited_connections(**signal_arguments: object) -> None:
+    get_engine().dispose(close=False)
+
+
+celery_app = Celery("glassoff", include=TASK_MODULES)
+# Celery calls the function on first use, so importing a task needs no environment.
+celery_app.add_defaults(get_celery_settings)
