@@ -2,7 +2,7 @@ import {defineConfig} from 'drizzle-kit';
 
 export default defineConfig({
   dialect: 'sqlite',
-  driver: 'expo',
+  casing: 'snake_case',
   schema: './services/database/schema.ts',
   out: './services/database/migrations',
 });
