@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Annotated
 
 from limits import parse_many
-from pydantic import AfterValidator, AnyUrl, PostgresDsn, RedisDsn, SecretStr, UrlConstraints
+from pydantic import AfterValidator, AnyUrl, Field, PostgresDsn, RedisDsn, SecretStr, UrlConstraints
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -50,6 +50,7 @@ class Settings(BaseSettings):
     mail_from: str
     media_directory: Path
     forecast_directory: Path
+    forecast_retention_days: Annotated[int, Field(ge=1, le=36_500)] = 365
 
     code_request_limit_per_address: RateLimit = "5/15 minutes;20/day"
     code_request_limit_per_client: RateLimit = "60/hour"
