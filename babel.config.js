@@ -1,4 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  plugins: [['inline-import', {extensions: ['.sql']}]],
-};
+module.exports = {presets: ['babel-preset-expo']};

@@ -1,8 +1,9 @@
+const ALL_TESTS = '<rootDir>/**/*.test.{ts,tsx}';
 const DEVICE_TESTS = '<rootDir>/services/device/**/*.test.{ts,tsx}';
 
-// A .test.ts file here runs without React Native, which is much faster.
-const NODE_TESTS =
-  '<rootDir>/{models,services,test,benchmarks,scripts}/**/*.test.ts';
+// The tests that run without React Native, which is much faster.
+const NODE_TEST_PATTERN =
+  '(models|services(?!/device/)|test|benchmarks|scripts)/.*\\.test\\.ts$';
 
 // Packages that ship untranspiled code or only ES modules.
 const TRANSPILED_PACKAGES = [
@@ -29,13 +30,12 @@ const sharedConfig = {
   ],
 };
 
-function createPhoneProject(platform, testMatch) {
+function createPhoneProject(platform) {
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
-    testMatch,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
     moduleNameMapper: {
@@ -52,13 +52,17 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testMatch: [NODE_TESTS, `!${DEVICE_TESTS}`],
+      testMatch: [ALL_TESTS],
+      testPathIgnorePatterns: [`<rootDir>/(?!${NODE_TEST_PATTERN})`],
     },
-    createPhoneProject('ios', [
-      '<rootDir>/**/*.test.{ts,tsx}',
-      `!${NODE_TESTS}`,
-      DEVICE_TESTS,
-    ]),
-    createPhoneProject('android', [DEVICE_TESTS]),
+    {
+      ...createPhoneProject('ios'),
+      testMatch: [ALL_TESTS],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        `<rootDir>/${NODE_TEST_PATTERN}`,
+      ],
+    },
+    {...createPhoneProject('android'), testMatch: [DEVICE_TESTS]},
   ],
 };

@@ -8,7 +8,8 @@ transformer.babelTransformerPath =
 resolver.assetExts = resolver.assetExts.filter(
   extension => extension !== 'svg',
 );
-resolver.sourceExts.push('svg', 'sql');
+resolver.assetExts.push('wasm');
+resolver.sourceExts.push('svg');
 resolver.blockList.push(/[\\/]\.venv[\\/]/);
 
 module.exports = config;

@@ -5,8 +5,3 @@ declare module '*.svg' {
   const component: ComponentType<SvgProps>;
   export default component;
 }
-
-declare module '*.sql' {
-  const statements: string;
-  export default statements;
-}
