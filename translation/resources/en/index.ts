@@ -1,1 +1,5 @@
 export * from './common';
+export * from './journal';
+export * from './session';
+export * from './boards';
+export * from './customSpots';

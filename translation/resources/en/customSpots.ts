@@ -1,0 +1,50 @@
+export const themedMap = {
+  missingKeyTitle: 'The map isn’t available',
+  missingKeyMessage: 'This build of Glassoff has no Google Maps key.',
+};
+
+export const customSpots = {
+  title: 'Your spots',
+  add: 'Add a spot',
+  new: 'New spot',
+  edit: 'Edit spot',
+  save: 'Save spot',
+  emptyTitle: 'No spots of your own yet',
+  emptyMessage:
+    'Pin the breaks that aren’t on our list. Only you can see them.',
+  notSurfed: 'Not surfed yet',
+  nearSpot: 'Near {{name}}',
+  privacy: 'Only you can see your spots.',
+  name: 'Name',
+  namePlaceholder: 'What do you call it?',
+  nameRequired: 'Give your spot a name',
+  nameTooLong: 'Use {{max}} characters or fewer',
+  nameDuplicate: 'You already have a spot with this name',
+  location: 'Location',
+  locationRequired: 'Place the pin to show where it is',
+  mapLabel: 'Map for placing your spot',
+  pinLabel: 'Your spot',
+  placeHint: 'Touch and hold the map to place the pin',
+  moveHint: 'Touch and hold the map to move the pin',
+  placed: 'Pin placed at {{coordinates}}',
+  useLocation: 'Use my location',
+  placeAtCenter: 'Pin the map’s center',
+  findOnMap: 'Go to a known spot',
+  findLabel: 'Search spots or regions',
+  findEmpty: 'Nothing found. Try a better-known spot or region nearby.',
+  noFix: 'Your location wasn’t found. Try again, or place the pin on the map.',
+  locationDeniedTitle: 'Location is off',
+  locationDeniedMessage:
+    'Place the pin on the map, or allow location to use where you’re standing.',
+  viewSessions: 'Sessions here',
+  delete: 'Delete spot',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'You have no sessions there. This can’t be undone.',
+  deletedToast: 'Spot deleted',
+  inUseTitle: 'This spot can’t be deleted',
+  inUseMessage_one:
+    'You have {{count, number}} session here. Move it to another spot or delete it first.',
+  inUseMessage_other:
+    'You have {{count, number}} sessions here. Move them to another spot or delete them first.',
+  showSessions: 'Show sessions',
+};
