@@ -13,7 +13,7 @@ class FieldError(ApiModel):
 class ErrorResponse(ApiModel):
     code: str
     message: str
-    fields: list[FieldError] = []
+    fields: list[FieldError]
 
 
 class ApiError(Exception):
@@ -43,6 +43,11 @@ class InvalidFieldError(ApiError):
     def __init__(self, field: str, message: str) -> None:
         fields = [FieldError(field=field, message=message)]
         super().__init__(422, "validation_error", f"{field}: {message}", fields=fields)
+
+
+class InUseError(ApiError):
+    def __init__(self, entity: str, record_id: object) -> None:
+        super().__init__(409, "in_use", f"{entity} {record_id} is used by a session")
 
 
 class UnauthorizedError(ApiError):

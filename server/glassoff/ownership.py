@@ -34,3 +34,10 @@ def get_owned(
     if record is None:
         raise NotFoundError(model.entity, record_id)
     return record
+
+
+def has_owned(
+    db_session: Session, model: type[OwnedRecord], owner_id: UUID, **column_values: object
+) -> bool:
+    statement = select_owned(model, owner_id).filter_by(**column_values)
+    return db_session.exec(select(statement.exists())).one()

@@ -38,7 +38,9 @@ def get_page(
     time_column, id_column = col(getattr(model, time_field)), col(model.id)
     if parameters.cursor:
         microseconds, record_id = parameters.cursor.split("_")
-        position = tuple_(literal(EPOCH + int(microseconds) * MICROSECOND), literal(UUID(record_id)))
+        position = tuple_(
+            literal(EPOCH + int(microseconds) * MICROSECOND), literal(UUID(record_id))
+        )
         statement = statement.where(tuple_(time_column, id_column) < position)
     statement = statement.order_by(time_column.desc(), id_column.desc())
     rows = db_session.exec(statement.limit(parameters.limit + 1)).all()

@@ -1,7 +1,7 @@
 """The base class and field types of every request and response."""
 
 from datetime import UTC, datetime
-from typing import Annotated, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
@@ -61,3 +61,13 @@ Longitude = Annotated[float, Field(ge=-180, le=180)]
 class Page(ApiModel, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
+
+
+def get_sent_values(request: BaseModel) -> dict[str, Any]:
+    """Return the fields that the body names, those set to null included."""
+    return {field: getattr(request, field) for field in request.model_fields_set}
+
+
+def create_optional_field() -> Any:
+    """Declare a PATCH field that may be left out, but is null only if its type allows that."""
+    return Field(default_factory=lambda: None)

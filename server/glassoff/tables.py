@@ -8,6 +8,11 @@ from sqlmodel import SQLModel
 MODEL_MODULES = [
     "glassoff.accounts.models",
     "glassoff.sync.models",
+    "glassoff.boards.models",
+    "glassoff.spots.models",
+    "glassoff.sessions.models",
+    "glassoff.media.models",
+    "glassoff.conditions.forecasts.models",
 ]
 
 

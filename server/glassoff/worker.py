@@ -1,5 +1,6 @@
 """The Celery application: `celery -A glassoff.worker worker` and `... beat`."""
 
+from datetime import timedelta
 from typing import Any
 
 from celery import Celery
@@ -8,9 +9,31 @@ from celery.signals import worker_process_init
 from glassoff.config import get_settings
 from glassoff.database import get_engine
 
-TASK_MODULES: list[str] = []
+TASK_MODULES: list[str] = [
+    "glassoff.accounts.tasks",
+    "glassoff.conditions.tasks",
+]
 
-BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
+BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "import-forecasts": {
+        "task": "glassoff.conditions.tasks.import_forecasts",
+        "schedule": timedelta(seconds=30),
+        "options": {"expires": 300},
+    },
+    "fill-late-conditions": {
+        "task": "glassoff.conditions.tasks.fill_late_conditions",
+        "schedule": timedelta(minutes=10),
+        "options": {"expires": 600},
+    },
+    "delete-expired-forecasts": {
+        "task": "glassoff.conditions.tasks.delete_expired_forecasts",
+        "schedule": timedelta(hours=1),
+    },
+    "delete-expired-credentials": {
+        "task": "glassoff.accounts.tasks.delete_expired_credentials",
+        "schedule": timedelta(hours=1),
+    },
+}
 
 
 def get_celery_settings() -> dict[str, Any]:

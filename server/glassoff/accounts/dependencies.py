@@ -3,7 +3,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import OAuth2PasswordBearer
 
 from glassoff.accounts.tokens import Identity, authenticate_token
@@ -23,3 +23,11 @@ async def get_owner_id(identity: CurrentIdentity) -> UUID:
 
 
 OwnerId = Annotated[UUID, Depends(get_owner_id)]
+
+
+async def get_client_host(request: Request) -> str:
+    """Behind a trusted proxy, uvicorn takes this from X-Forwarded-For."""
+    return request.client.host if request.client else "unknown"
+
+
+ClientHost = Annotated[str, Depends(get_client_host)]

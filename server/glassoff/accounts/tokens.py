@@ -12,6 +12,7 @@ from glassoff.accounts.models import DeletedAccount, DeviceLogin
 from glassoff.config import get_settings
 from glassoff.database import get_engine
 from glassoff.errors import AccountDeletedError, UnauthorizedError
+from glassoff.sync.publisher import announce_after_commit
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME = timedelta(days=90)
@@ -47,8 +48,9 @@ def renew_token(db_session: Session, identity: Identity) -> str:
     return encode_token(identity, expires_at)
 
 
-def revoke_login(db_session: Session, login_id: UUID) -> None:
-    db_session.exec(delete(DeviceLogin).where(col(DeviceLogin.id) == login_id))
+def revoke_login(db_session: Session, identity: Identity) -> None:
+    db_session.exec(delete(DeviceLogin).where(col(DeviceLogin.id) == identity.login_id))
+    announce_after_commit(db_session, identity.user_id)
 
 
 def revoke_other_logins(db_session: Session, user_id: UUID, kept_login_id: UUID | None) -> None:
@@ -57,6 +59,7 @@ def revoke_other_logins(db_session: Session, user_id: UUID, kept_login_id: UUID 
             col(DeviceLogin.user_id) == user_id, col(DeviceLogin.id) != kept_login_id
         )
     )
+    announce_after_commit(db_session, user_id)
 
 
 def authenticate_token(token: str) -> Identity:

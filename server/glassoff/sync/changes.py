@@ -1,19 +1,17 @@
 """The write side of sync: `lock_journal`, then read and write rows, then `record_change`."""
 
 from enum import StrEnum, auto
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy import bindparam, text
 from sqlmodel import Session, col, select
 
 from glassoff.accounts.models import User
-from glassoff.database import run_after_commit
 from glassoff.errors import AccountDeletedError, NotFoundError
 from glassoff.ownership import Entity
 from glassoff.schemas import ApiModel
 from glassoff.sync.models import SyncChange
-from glassoff.sync.publisher import Announcement, EventType, SyncEvent, publish_announcement
+from glassoff.sync.publisher import EventType, announce_after_commit
 
 # These run on every write, so they are built once.
 LOCK_COUNTER = (
@@ -81,9 +79,6 @@ def record_change(
         "owner_id": owner_id,
         "record_json": None if record is None else record.model_dump_json(),
     }
-    version = db_session.connection().scalar(UPSERT_CHANGE, parameters)
-    if version is None:
+    if db_session.connection().scalar(UPSERT_CHANGE, parameters) is None:
         raise NotFoundError(entity, record_id)
-    event = SyncEvent(type=event_type, sync_version=version)
-    publish = partial(publish_announcement, Announcement(owner_id=owner_id, event=event))
-    run_after_commit(db_session, publish, key=f"announce:{owner_id}")
+    announce_after_commit(db_session, owner_id, event_type)

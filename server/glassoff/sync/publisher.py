@@ -1,15 +1,17 @@
 """Announces an account's changes, through Redis, to the API process that holds its sockets."""
 
 import logging
-from functools import cache
+from functools import cache, partial
 from typing import Literal
 from uuid import UUID
 
 from redis import Redis, RedisError
 from redis.backoff import NoBackoff
 from redis.retry import Retry
+from sqlmodel import Session
 
 from glassoff.config import get_settings
+from glassoff.database import run_after_commit
 from glassoff.schemas import ApiModel
 
 logger = logging.getLogger(__name__)
@@ -19,16 +21,11 @@ REDIS_TIMEOUT_S = 0.5
 EventType = Literal["sync", "conditions"]
 
 
-class SyncEvent(ApiModel):
-    type: EventType
-    sync_version: int
-
-
 class Announcement(ApiModel):
-    """Without an event, the account's sockets check their tokens again."""
+    """Makes the account's sockets check their token and the sync version."""
 
     owner_id: UUID
-    event: SyncEvent | None = None
+    event_type: EventType
 
 
 def get_channel_name() -> str:
@@ -51,3 +48,11 @@ def publish_announcement(announcement: Announcement) -> None:
         get_redis().publish(get_channel_name(), announcement.model_dump_json())
     except RedisError as error:
         logger.warning("Redis is unavailable, so an event was not published: %s", error)
+
+
+def announce_after_commit(
+    db_session: Session, owner_id: UUID, event_type: EventType = "sync"
+) -> None:
+    announcement = Announcement(owner_id=owner_id, event_type=event_type)
+    publish = partial(publish_announcement, announcement)
+    run_after_commit(db_session, publish, key=f"announce:{owner_id}")

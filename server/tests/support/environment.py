@@ -14,8 +14,8 @@ from redis import Redis
 from sqlalchemy import make_url
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
-POSTGRES_URL = os.environ.get("TEST_DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/postgres")
-REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/0")
+POSTGRES_URL = os.environ.get("POSTGRES_URL", "postgresql://postgres@127.0.0.1:5432/postgres")
+REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0")
 UNREACHED_RATE_LIMIT = "1000000/hour"
 
 
