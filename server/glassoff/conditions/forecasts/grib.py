@@ -135,7 +135,9 @@ def _read_header(handle: int) -> StepHeader:
 def _read_time(handle: int, date_key: str, time_key: str) -> datetime:
     date, time = (eccodes.codes_get_long(handle, key) for key in (date_key, time_key))
     try:
-        return datetime(date // 10000, date // 100 % 100, date % 100, *divmod(time, 100), tzinfo=UTC)
+        return datetime(
+            date // 10000, date // 100 % 100, date % 100, *divmod(time, 100), tzinfo=UTC
+        )
     except ValueError as error:
         raise InvalidForecastFileError(f"{date_key} {date} {time:04} is not a time") from error
 

@@ -15,7 +15,7 @@ CHART_DURATION_BEFORE = timedelta(hours=12)
 CHART_DURATION_AFTER = timedelta(hours=18)
 
 _get_time = attrgetter("at")
-_predict_cached_extremes = lru_cache(maxsize=4096)(predict_extremes)
+predict_cached_extremes = lru_cache(maxsize=4096)(predict_extremes)
 
 
 class Tide(NamedTuple):
@@ -27,7 +27,7 @@ class Tide(NamedTuple):
 
 def predict_tide(station: TideStation, at: datetime) -> Tide | None:
     """Return None where the tide is too weak to have a high and a low around `at`."""
-    extremes = _predict_cached_extremes(station.reference_id, station.offsets, (at - EPOCH).days)
+    extremes = predict_cached_extremes(station.reference_id, station.offsets, (at - EPOCH).days)
     return interpolate_tide(extremes, at)
 
 
