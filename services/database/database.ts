@@ -12,8 +12,14 @@ import type {SyncedEntity} from './schema';
 
 const DEVICE_ID_LENGTH = 8;
 
+/** 'outbox': entries were queued or removed. 'syncProgress': a push or pull advanced. */
 export type ChangedEntity =
-  SyncedEntity | 'draft' | 'outbox' | 'import' | 'obsoleteFile';
+  | SyncedEntity
+  | 'draft'
+  | 'outbox'
+  | 'syncProgress'
+  | 'import'
+  | 'obsoleteFile';
 export type ChangeListener = (changed: ReadonlySet<ChangedEntity>) => void;
 
 type Orm = BaseSQLiteDatabase<'async', SqliteRemoteResult>;

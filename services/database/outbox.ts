@@ -1,4 +1,4 @@
-import {and, count, eq, inArray, notInArray, sql} from 'drizzle-orm';
+import {and, count, eq, notInArray, sql} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import {splitIntoBatches} from './batches';
 import type {Queryable, Transaction} from './database';
@@ -82,18 +82,20 @@ export async function recordOutcome(
       .set({...outcome, failureCount: entry.failureCount + 1})
       .where(isUnchanged);
   }
-  transaction.markChanged('outbox');
+  transaction.markChanged('syncProgress');
 }
 
-/** Makes the entries in `states` ready again. */
+/** Makes the entries in `state` ready again, and returns their count. */
 export async function releaseEntries(
   database: Queryable,
-  states: OutboxState[],
-): Promise<void> {
-  await database.orm
+  state: OutboxState,
+): Promise<number> {
+  const releasedEntries = await database.orm
     .update(outbox)
     .set({state: 'ready'})
-    .where(inArray(outbox.state, states));
+    .where(eq(outbox.state, state))
+    .returning({entityId: outbox.entityId});
+  return releasedEntries.length;
 }
 
 export async function removeEntry(

@@ -147,6 +147,11 @@ export const obsoleteFiles = sqliteTable('obsolete_files', {
   path: text().primaryKey(),
 });
 
+/** Files that were picked for a form that has not been saved yet. */
+export const unattachedFiles = sqliteTable('unattached_files', {
+  path: text().primaryKey(),
+});
+
 export const tombstones = sqliteTable(
   'tombstones',
   {

@@ -22,7 +22,10 @@ export interface SessionFilter {
   toDate?: string;
   /** 0 (Sunday) to 6 */
   weekday?: number;
-  hour?: number;
+  /** Inclusive. */
+  minHour?: number;
+  /** Exclusive. */
+  maxHour?: number;
   /** Inclusive. */
   minWaveHeightFt?: number;
   /** Exclusive. */
@@ -72,7 +75,8 @@ export function buildSessionCondition(filter: SessionFilter): SQL | undefined {
     buildIfDefined(filter.weekday, weekday =>
       eq(sessions.localWeekday, weekday),
     ),
-    buildIfDefined(filter.hour, hour => eq(sessions.localHour, hour)),
+    buildIfDefined(filter.minHour, hour => gte(sessions.localHour, hour)),
+    buildIfDefined(filter.maxHour, hour => lt(sessions.localHour, hour)),
     buildIfDefined(filter.minWaveHeightFt, heightFt =>
       gte(sessions.waveHeightFt, heightFt),
     ),

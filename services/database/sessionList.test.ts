@@ -112,7 +112,7 @@ describe('filters', () => {
     [{date: '2025-07-01'}, [5]],
     [{date: '2025-06-30'}, []],
     [{fromDate: '2022-12-31', toDate: '2024-06-15'}, [3, 1]],
-    [{weekday: 2, hour: 6}, [5]],
+    [{weekday: 2, minHour: 6, maxHour: 7}, [5]],
     [{minWaveHeightFt: 0, maxWaveHeightFt: 6}, [3]],
     [{searchText: 'GLASSY'}, [5]],
     [{searchText: 'juliao twin'}, [3]],

@@ -148,6 +148,14 @@ export async function getSession(
     : null;
 }
 
+export async function hasSessions(database: Queryable): Promise<boolean> {
+  const rows = await database.orm
+    .select({id: sessions.id})
+    .from(sessions)
+    .limit(1);
+  return rows.length > 0;
+}
+
 export async function getSessionTotals(
   database: Queryable,
   filter: SessionFilter = {},

@@ -144,3 +144,7 @@ CREATE TABLE `tombstones` (
 	`entity_id` text NOT NULL,
 	PRIMARY KEY(`entity`, `entity_id`)
 );
+--> statement-breakpoint
+CREATE TABLE `unattached_files` (
+	`path` text PRIMARY KEY NOT NULL
+);

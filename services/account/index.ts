@@ -1,0 +1,2 @@
+export {createAccountController} from './accountController';
+export type {AccountController, AccountState, SignedInState} from './types';
