@@ -3,8 +3,7 @@ import type {CSSProperties, ReactElement} from 'react';
 
 import {DatePickerSheet} from '../../services/device/DatePickerSheet';
 import type {DatePickerProps} from '../../services/device/types';
-
-const MINUTE_MS = 60_000;
+import {addUtcOffset, subtractUtcOffset} from '../../services/device/utcOffset';
 
 export function DatePicker({
   value,
@@ -15,13 +14,17 @@ export function DatePicker({
   ...sheetProps
 }: DatePickerProps): ReactElement {
   const inputRef = useRef<HTMLInputElement>(null);
-  const offsetMs = utcOffsetMin * MINUTE_MS;
   const formatInputValue = (date: Date) =>
-    new Date(date.getTime() + offsetMs).toISOString().slice(0, 16);
+    addUtcOffset(date, utcOffsetMin).toISOString().slice(0, 16);
 
   function confirmSelection(): void {
     if (inputRef.current?.reportValidity()) {
-      onConfirm(new Date(inputRef.current.valueAsNumber - offsetMs));
+      onConfirm(
+        subtractUtcOffset(
+          new Date(inputRef.current.valueAsNumber),
+          utcOffsetMin,
+        ),
+      );
     }
   }
 

@@ -102,6 +102,12 @@ export async function createBrowserDeviceServices({
       },
     },
     localization,
+    async applyAppearance({isDark, backgroundColor}) {
+      Object.assign(document.documentElement.style, {
+        colorScheme: isDark ? 'dark' : 'light',
+        backgroundColor,
+      });
+    },
     hideSplashScreen: () =>
       document.body.setAttribute('data-app-ready', 'true'),
     MapView,

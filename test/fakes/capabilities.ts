@@ -150,6 +150,7 @@ export function createFakeCapabilities(
       usesMetricSystem: () => false,
       getFirstWeekday: () => 0,
     },
+    applyAppearance: () => Promise.resolve(),
     hideSplashScreen() {
       isSplashScreenVisible = false;
     },

@@ -11,6 +11,7 @@ import type {
 } from './media';
 import type {DatabaseFiles, PreferenceStorage, SecureStorage} from './storage';
 import type {
+  AppearanceOptions,
   AppStateMonitor,
   Haptics,
   Localization,
@@ -50,6 +51,8 @@ export interface DeviceCapabilities {
   cameraRoll: CameraRoll;
   haptics: Haptics;
   localization: Localization;
+  /** Makes system dialogs, the keyboard and the window background follow the theme. */
+  applyAppearance(options: AppearanceOptions): Promise<void>;
   /** The launch screen stays until this is called. */
   hideSplashScreen(): void;
 }

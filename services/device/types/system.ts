@@ -48,3 +48,8 @@ export interface Localization {
   /** Returns 0 for Sunday, 1 for Monday and 6 for Saturday. */
   getFirstWeekday(): 0 | 1 | 6;
 }
+
+export interface AppearanceOptions {
+  isDark: boolean;
+  backgroundColor: string;
+}
