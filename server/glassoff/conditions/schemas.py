@@ -30,7 +30,7 @@ class ConditionsReport(ApiModel):
     tide_trend: Literal["rising", "falling", "slack"] | None = None
     next_tide_type: Literal["H", "L"] | None = None
     next_tide_at: Instant | None = None
-    tide_extremes: Annotated[list[TideExtreme], Field(max_length=64)] = []
+    tide_extremes: list[TideExtreme] = Field(default=[], max_length=64)
     station_id: Label | None = None
     station_name: Label | None = None
     station_distance_km: Magnitude | None = None

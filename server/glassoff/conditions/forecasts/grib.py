@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime
 from pathlib import Path
 from typing import NamedTuple
 
@@ -135,9 +135,7 @@ def _read_header(handle: int) -> StepHeader:
 def _read_time(handle: int, date_key: str, time_key: str) -> datetime:
     date, time = (eccodes.codes_get_long(handle, key) for key in (date_key, time_key))
     try:
-        return datetime(
-            date // 10000, date // 100 % 100, date % 100, *divmod(time, 100), tzinfo=UTC
-        )
+        return datetime.fromisoformat(f"{date:08}T{time:04}Z")
     except ValueError as error:
         raise InvalidForecastFileError(f"{date_key} {date} {time:04} is not a time") from error
 

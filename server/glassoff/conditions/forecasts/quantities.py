@@ -26,7 +26,7 @@ PERIOD = Scale(1, decimal_count=1, max_grib_value=100)
 DIRECTION = Scale(1, decimal_count=0, max_grib_value=361)
 
 # A cell has a value for a quantity when its first component is present.
-COMPONENT_SCALES = {
+COMPONENT_SCALES: dict[Quantity, tuple[Scale, ...]] = {
     Quantity.WIND: (SPEED, DIRECTION),
     Quantity.GUST: (SPEED,),
     Quantity.SWELL: (HEIGHT, PERIOD, DIRECTION),
@@ -34,7 +34,7 @@ COMPONENT_SCALES = {
 
 # Each quantity's parameters, one for each component. A later set fills the cells that the
 # earlier one lacks: the combined sea stands in where the model has no swell partition.
-PARAMETER_SETS = {
+PARAMETER_SETS: dict[Quantity, list[tuple[str, ...]]] = {
     Quantity.WIND: [("ws", "wdir")],
     Quantity.GUST: [("gust",)],
     Quantity.SWELL: [("shts", "mpts", "swdir"), ("swh", "perpw", "dirpw")],

@@ -86,7 +86,7 @@ def _compute_curve(reference_id: str, epoch_day: int) -> NDArray[np.float64]:
         * np.exp(1j * compute_arguments(epoch_day * 24))
     )
     mean_level_m = load_station_bundle().harmonics[reference_id].mean_level_m
-    return _CURVE_BASIS @ phasors.view(np.float64) + mean_level_m
+    return np.asarray(_CURVE_BASIS @ phasors.view(np.float64) + mean_level_m)
 
 
 def _find_turning_points(heights_m: NDArray[np.float64]) -> list[_TurningPoint]:
