@@ -33,6 +33,9 @@ export type RootStackParamList = {
       }
     | undefined;
   ShareCard: {sessionId: string};
+  Boards: undefined;
+  BoardEditor: {boardId: string} | undefined;
+  CustomSpots: undefined;
   Search: undefined;
   Insights: undefined;
 };

@@ -14,6 +14,8 @@ interface EmptyStateProps {
   /** Shown in place of the sea illustration. */
   icon?: IconComponent;
   palette?: SeaPalette;
+  /** Fills the circle in place of the sea illustration. */
+  artwork?: ReactNode;
   /** The next step, usually a Button. */
   children?: ReactNode;
 }
@@ -23,6 +25,7 @@ export function EmptyState({
   message,
   icon: Icon,
   palette = seaPalettes.dawn,
+  artwork,
   children,
 }: EmptyStateProps): ReactElement {
   const theme = useTheme();
@@ -37,7 +40,7 @@ export function EmptyState({
         </View>
       ) : (
         <View style={styles.illustration}>
-          <SeaIllustration palette={palette} aspectRatio={1} />
+          {artwork ?? <SeaIllustration palette={palette} aspectRatio={1} />}
         </View>
       )}
       <AppText role="heading" variant="figure" isCentered>

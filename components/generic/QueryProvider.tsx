@@ -63,7 +63,9 @@ export function QueryProvider({children}: {children: ReactNode}): ReactElement {
     () =>
       appState.subscribe(isForeground => {
         if (isForeground) {
-          refetchQueries(queryClient, query => query.meta !== undefined);
+          refetchQueries(queryClient, query =>
+            Boolean(query.meta?.entities.length),
+          );
         }
       }),
     [appState, queryClient],

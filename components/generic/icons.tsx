@@ -31,9 +31,9 @@ export function LogoIcon({size = 24, color}: IconProps): ReactElement {
     <Svg width={size} height={size} viewBox="0 0 24 24" fill="none">
       <Path d="M5.5 11.5a6.5 6.5 0 0 1 13 0Z" fill={color} />
       <Path
-        d="M2 15.5q2.5-2 5 0t5 0 5 0 5 0M5.5 20q2.17-1.8 4.33 0t4.34 0 4.33 0"
+        d="M2 15.4q2-1.6 4 0t4 0 4 0 4 0 4 0M6 19.4q2 1.6 4 0t4 0 4 0"
         stroke={color}
-        strokeWidth={2}
+        strokeWidth={1.7}
         strokeLinecap="round"
       />
     </Svg>

@@ -3,3 +3,4 @@ export * from './journal';
 export * from './session';
 export * from './boards';
 export * from './customSpots';
+export * from './browse';

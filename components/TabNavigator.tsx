@@ -1,0 +1,62 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Images from 'lucide-react-native/icons/images';
+import MapIcon from 'lucide-react-native/icons/map';
+import Settings from 'lucide-react-native/icons/settings';
+import {createElement, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useTheme} from '../stylesheets/ThemeContext';
+import {fonts} from '../stylesheets/tokens';
+import {JournalScreen} from './journal';
+import type {TabParamList} from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_BAR_HEIGHT = 56;
+const TABS = {
+  Journal: {titleKey: 'tabs.journal', Icon: BookOpen},
+  Calendar: {titleKey: 'tabs.calendar', Icon: CalendarDays},
+  Gallery: {titleKey: 'tabs.gallery', Icon: Images},
+  Map: {titleKey: 'tabs.map', Icon: MapIcon},
+  Settings: {titleKey: 'tabs.settings', Icon: Settings},
+} as const;
+
+export function TabNavigator(): ReactElement {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+
+  function getTabOptions({
+    route,
+  }: {
+    route: {name: keyof TabParamList};
+  }): BottomTabNavigationOptions {
+    const {titleKey, Icon} = TABS[route.name];
+    return {
+      title: t(titleKey),
+      headerShown: false,
+      tabBarIcon: ({color}) => createElement(Icon, {size: 23, color}),
+      tabBarInactiveTintColor: theme.textMuted,
+      tabBarLabelStyle: {
+        fontFamily: fonts.medium,
+        fontWeight: 'normal',
+        fontSize: 11,
+        lineHeight: 14,
+        marginHorizontal: -4,
+      },
+      tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
+    };
+  }
+
+  return (
+    <Tab.Navigator screenOptions={getTabOptions}>
+      <Tab.Screen name="Journal" component={JournalScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {BoardsScreen} from './boards';
+import {BoardEditorScreen} from './boards/BoardEditorScreen';
+import {WelcomeScreen} from './onboarding';
+import type {RootStackParamList} from './routes';
+import {SessionDetailScreen} from './session';
+import {LogSessionScreen} from './session/LogSessionScreen';
+import {CustomSpotsScreen} from './spots/CustomSpotsScreen';
+import {SpotEditorScreen} from './spots/SpotEditorScreen';
+import {SpotPickerScreen} from './spots/SpotPickerScreen';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const STACK_OPTIONS: NativeStackNavigationOptions = {headerShown: false};
+
+export function SignedOutNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function SignedInNavigator(): ReactElement {
+  // These are cards, not native modals, which would cover toasts and confirmations on iOS.
+  const slideUp: NativeStackNavigationOptions = {
+    animation: useReducedMotion() ? 'fade' : 'slide_from_bottom',
+    animationDuration: 280,
+  };
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="SpotPicker" component={SpotPickerScreen} />
+      <Stack.Screen name="Boards" component={BoardsScreen} />
+      <Stack.Screen name="CustomSpots" component={CustomSpotsScreen} />
+      <Stack.Group screenOptions={slideUp}>
+        <Stack.Screen name="LogSession" component={LogSessionScreen} />
+        <Stack.Screen name="BoardEditor" component={BoardEditorScreen} />
+        <Stack.Screen name="SpotEditor" component={SpotEditorScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

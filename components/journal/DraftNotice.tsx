@@ -1,0 +1,29 @@
+import {useNavigation} from '@react-navigation/native';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getStoredSessionDraft} from '../../services/database/sessionDrafts';
+import {Notice} from '../generic/Notice';
+import {TextButton} from '../generic/TextButton';
+import {useDatabaseQuery} from '../generic/useDatabaseQuery';
+
+/** Offers the form that was open when the app was last closed. */
+export function DraftNotice(): ReactElement | null {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const hasDraft = useDatabaseQuery({
+    key: ['hasSessionDraft'],
+    entities: ['draft'],
+    read: async database =>
+      (await getStoredSessionDraft(database, {})) !== null,
+  });
+  return hasDraft ? (
+    <Notice icon={PencilLine} title={t('journal.draftTitle')}>
+      <TextButton
+        label={t('journal.draftAction')}
+        onPress={() => navigation.navigate('LogSession')}
+      />
+    </Notice>
+  ) : null;
+}

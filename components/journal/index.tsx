@@ -1,0 +1,113 @@
+import {useNavigation} from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {hasSessions} from '../../services/database/sessionList';
+import {overlayColors} from '../../stylesheets/themes';
+import {contentColumn, spacing} from '../../stylesheets/tokens';
+import {useAccount} from '../generic/AccountContext';
+import {Button} from '../generic/Button';
+import {EmptyState} from '../generic/EmptyState';
+import {IconButton} from '../generic/IconButton';
+import {Screen} from '../generic/Screen';
+import {TabHeader} from '../generic/TabHeader';
+import {useDatabaseQuery} from '../generic/useDatabaseQuery';
+import {DraftNotice} from './DraftNotice';
+import {SessionList} from './SessionList';
+
+const ALL_SESSIONS = {};
+
+function JournalHeader({isEmpty}: {isEmpty: boolean}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <TabHeader title={t('tabs.journal')}>
+        {!isEmpty && (
+          <>
+            <IconButton
+              icon={Search}
+              label={t('journal.search')}
+              onPress={() => navigation.navigate('Search')}
+            />
+            <IconButton
+              icon={ChartColumn}
+              label={t('journal.insights')}
+              onPress={() => navigation.navigate('Insights')}
+            />
+          </>
+        )}
+      </TabHeader>
+      <View style={styles.headerContent}>
+        <DraftNotice />
+      </View>
+    </>
+  );
+}
+
+export function JournalScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isFilled = useDatabaseQuery({
+    key: ['hasSessions'],
+    entities: ['session'],
+    read: hasSessions,
+  });
+  const openLogSession = (): void => navigation.navigate('LogSession');
+
+  // Network work starts behind the first page's read, so it never delays it.
+  const {sync} = useAccount();
+  const hasRead = isFilled !== undefined;
+  useEffect(() => {
+    if (hasRead) {
+      sync.start();
+    }
+  }, [hasRead, sync]);
+
+  return (
+    <Screen hasGradient>
+      {isFilled === false && (
+        <>
+          <JournalHeader isEmpty />
+          <EmptyState
+            title={t('journal.emptyTitle')}
+            message={t('journal.emptyMessage')}>
+            <Button
+              icon={Plus}
+              label={t('common.logSession')}
+              onPress={openLogSession}
+            />
+          </EmptyState>
+        </>
+      )}
+      {isFilled === true && (
+        <>
+          <SessionList
+            filter={ALL_SESSIONS}
+            header={<JournalHeader isEmpty={false} />}
+          />
+          <Button
+            icon={Plus}
+            label={t('journal.log')}
+            onPress={openLogSession}
+            style={styles.logButton}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerContent: {...contentColumn, gap: spacing.md, paddingBottom: spacing.sm},
+  logButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    boxShadow: `0 6px 16px ${overlayColors.shadow}`,
+  },
+});
