@@ -54,7 +54,7 @@ it('opens at the initial region', () => {
 });
 
 it("anchors a pin's bottom edge on both map providers", async () => {
-  await fireEvent(screen.getByText('3'), 'layout', {
+  await fireEvent(screen.getByText('3').parent!, 'layout', {
     nativeEvent: {layout: {height: 48}},
   });
   expect(screen.getByLabelText('Uluwatu').props).toMatchObject({

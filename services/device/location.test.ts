@@ -14,11 +14,12 @@ function requestPosition() {
   return {position, onSuccess, onError, options};
 }
 
-it('asks for a recent fix, with a timeout and without Play services', () => {
+it('asks for a recent fix, with a timeout and without a settings dialog', () => {
   expect(requestPosition().options).toMatchObject({
     timeout: 15_000,
     maximumAge: 60_000,
-    forceLocationManager: true,
+    showLocationDialog: false,
+    forceRequestLocation: true,
   });
 });
 

@@ -24,8 +24,9 @@ export const location: LocationProvider = {
           accuracy: {android: 'high', ios: 'nearestTenMeters'},
           timeout: TIMEOUT_MS,
           maximumAge: MAX_AGE_MS,
-          // Android's own provider needs no Play services and opens no dialog over the form.
-          forceLocationManager: true,
+          // Android otherwise opens a settings dialog over the form, or gives up.
+          showLocationDialog: false,
+          forceRequestLocation: true,
         },
       );
     }),

@@ -68,12 +68,10 @@ it.each([
 });
 
 it("rejects with the library's message for any other error", async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      errorCode: 'others',
-      errorMessage: 'Unsupported file type',
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    errorCode: 'others',
+    errorMessage: 'Unsupported file type',
+  });
   await expect(mediaPicker.pickFromLibrary(1)).rejects.toThrow(
     'Unsupported file type',
   );

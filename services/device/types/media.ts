@@ -37,7 +37,10 @@ export interface ImageProcessor {
   captureView(viewRef: ViewRef, size: PixelSize): Promise<ImageFile>;
 }
 
-/** A temporary file. A photo has yet to go through `importPhoto`. */
+/**
+ * A temporary file. A photo has yet to go through `importPhoto`. For a video,
+ * iOS reports the size before rotation, and Android truncates `durationS`.
+ */
 export type PickedMedia =
   | {kind: 'photo'; uri: string}
   | (PixelSize & {
