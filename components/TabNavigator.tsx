@@ -15,6 +15,7 @@ import {useTheme} from '../stylesheets/ThemeContext';
 import {fonts} from '../stylesheets/tokens';
 import {JournalScreen} from './journal';
 import type {TabParamList} from './routes';
+import {SettingsScreen} from './settings';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -57,6 +58,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={getTabOptions}>
       <Tab.Screen name="Journal" component={JournalScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -8,9 +8,16 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {BoardsScreen} from './boards';
 import {BoardEditorScreen} from './boards/BoardEditorScreen';
 import {WelcomeScreen} from './onboarding';
+import {ConfirmEmailScreen} from './onboarding/ConfirmEmailScreen';
+import {SetPasswordScreen} from './onboarding/SetPasswordScreen';
+import {SignInAgainScreen} from './onboarding/SignInAgainScreen';
 import type {RootStackParamList} from './routes';
 import {SessionDetailScreen} from './session';
 import {LogSessionScreen} from './session/LogSessionScreen';
+import {AboutScreen} from './settings/AboutScreen';
+import {AccountScreen} from './settings/AccountScreen';
+import {DeleteAccountScreen} from './settings/DeleteAccountScreen';
+import {LicensesScreen} from './settings/LicensesScreen';
 import {CustomSpotsScreen} from './spots/CustomSpotsScreen';
 import {SpotEditorScreen} from './spots/SpotEditorScreen';
 import {SpotPickerScreen} from './spots/SpotPickerScreen';
@@ -41,10 +48,17 @@ export function SignedInNavigator(): ReactElement {
       <Stack.Screen name="SpotPicker" component={SpotPickerScreen} />
       <Stack.Screen name="Boards" component={BoardsScreen} />
       <Stack.Screen name="CustomSpots" component={CustomSpotsScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Group screenOptions={slideUp}>
         <Stack.Screen name="LogSession" component={LogSessionScreen} />
         <Stack.Screen name="BoardEditor" component={BoardEditorScreen} />
         <Stack.Screen name="SpotEditor" component={SpotEditorScreen} />
+        <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+        <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+        <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

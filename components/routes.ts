@@ -2,6 +2,8 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Coordinates} from '../models/geo';
+import type {PhotoEdit} from '../models/media';
+import type {Attachment} from '../models/mediaDraft';
 import type {SessionFilter} from '../services/database/sessionFilter';
 
 export type TabParamList = {
@@ -20,7 +22,13 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `sessionId` edits that session; `date` (YYYY-MM-DD) starts a new one on that day. */
   LogSession:
-    {sessionId?: string; date?: string; pickedSpotId?: string} | undefined;
+    | {
+        sessionId?: string;
+        date?: string;
+        pickedSpotId?: string;
+        editedPhoto?: Attachment;
+      }
+    | undefined;
   SessionDetail: {sessionId: string};
   SessionList: {title: string; filter: SessionFilter};
   SpotPicker: {returnTo: SpotRequester; query?: string};
@@ -32,10 +40,25 @@ export type RootStackParamList = {
         returnTo?: SpotRequester;
       }
     | undefined;
+  /** Swipes through the session's media, or through the whole Gallery without `sessionId`. */
+  MediaViewer: {originalId: string; sessionId?: string};
+  /** A `form` edit returns to LogSession as `editedPhoto`; a `journal` edit is stored at once. */
+  PhotoEditor: {
+    original: Attachment;
+    photoEdit: PhotoEdit | null;
+    target: 'form' | 'journal';
+  };
   ShareCard: {sessionId: string};
   Boards: undefined;
   BoardEditor: {boardId: string} | undefined;
   CustomSpots: undefined;
+  Account: undefined;
+  About: undefined;
+  Licenses: undefined;
+  ConfirmEmail: {isCorrecting: boolean} | undefined;
+  SetPassword: undefined;
+  SignInAgain: undefined;
+  DeleteAccount: undefined;
   Search: undefined;
   Insights: undefined;
 };

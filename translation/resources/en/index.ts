@@ -4,3 +4,6 @@ export * from './session';
 export * from './boards';
 export * from './customSpots';
 export * from './browse';
+export * from './media';
+export * from './onboarding';
+export * from './settings';

@@ -1,0 +1,98 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {THEME_IDS, type ThemeId} from '../../models/preferences';
+import {createThemedStyles} from '../../stylesheets/ThemeContext';
+import {overlayColors, themes} from '../../stylesheets/themes';
+import {radius, spacing} from '../../stylesheets/tokens';
+import {AppText} from '../generic/AppText';
+import {Card} from '../generic/Card';
+import {useDeviceServices} from '../generic/DeviceServicesContext';
+import {SectionLabel} from '../generic/SectionLabel';
+import {Tappable} from '../generic/Tappable';
+
+interface ThemePickerProps {
+  value: ThemeId;
+  onChange: (themeId: ThemeId) => void;
+}
+
+export function ThemePicker({value, onChange}: ThemePickerProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {GradientView} = useDeviceServices();
+  return (
+    <Card style={styles.card}>
+      <SectionLabel text={t('settings.theme')} />
+      <View
+        role="radiogroup"
+        aria-label={t('settings.theme')}
+        style={styles.options}>
+        {THEME_IDS.map(themeId => {
+          const isSelected = themeId === value;
+          return (
+            <Tappable
+              key={themeId}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(themeId)}
+              style={styles.option}>
+              <View style={[styles.ring, isSelected && styles.selectedRing]}>
+                <View style={styles.swatch}>
+                  <GradientView
+                    colors={themes[themeId].headerGradient}
+                    style={StyleSheet.absoluteFill}
+                  />
+                  <View
+                    style={[
+                      styles.accent,
+                      {backgroundColor: themes[themeId].accent},
+                    ]}
+                  />
+                </View>
+              </View>
+              <AppText
+                variant={isSelected ? 'secondaryBold' : 'secondary'}
+                color={isSelected ? 'text' : 'textMuted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                isCentered>
+                {t(`settings.themes.${themeId}`)}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(theme =>
+  StyleSheet.create({
+    card: {gap: spacing.sm},
+    options: {
+      flexDirection: 'row',
+      gap: spacing.xs,
+      marginHorizontal: -spacing.xs,
+    },
+    option: {flex: 1, gap: 2},
+    ring: {
+      padding: 2,
+      borderRadius: radius.input + 4,
+      borderWidth: 2,
+      borderColor: overlayColors.transparent,
+    },
+    selectedRing: {borderColor: theme.accent},
+    swatch: {
+      height: 72,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      paddingBottom: spacing.sm,
+      borderRadius: radius.input,
+      borderWidth: 1,
+      borderColor: theme.border,
+      overflow: 'hidden',
+    },
+    accent: {width: '56%', height: 10, borderRadius: radius.pill},
+  }),
+);

@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+
+import {countUnsentChanges} from '../../services/sync/status';
+import {useAccount, useAccountController} from '../generic/AccountContext';
+import {useConfirmation} from '../generic/ConfirmationProvider';
+import {useSaveAction} from '../generic/useSaveAction';
+
+/** Returns a function that asks first, with the count of the unsent changes. */
+export function useSignOut(): () => Promise<void> {
+  const {t} = useTranslation();
+  const {database, user} = useAccount();
+  const controller = useAccountController();
+  const requestConfirmation = useConfirmation();
+  const {runSave} = useSaveAction();
+
+  async function signOut(): Promise<void> {
+    const {unsentCount: count} = await countUnsentChanges(database);
+    const isConfirmed = await requestConfirmation(
+      count > 0
+        ? {
+            title: t('signOut.unsentTitle', {count}),
+            message: t('signOut.unsentMessage', {count, email: user.email}),
+            confirmLabel: t('signOut.confirmUnsent'),
+            isDestructive: true,
+          }
+        : {
+            title: t('signOut.title'),
+            message: t('signOut.message', {email: user.email}),
+            confirmLabel: t('settings.signOut'),
+          },
+    );
+    if (isConfirmed) {
+      await controller.signOut();
+    }
+  }
+  return () => runSave(signOut);
+}
