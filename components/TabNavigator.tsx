@@ -13,7 +13,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useTheme} from '../stylesheets/ThemeContext';
 import {fonts} from '../stylesheets/tokens';
+import {CalendarScreen} from './calendar';
 import {JournalScreen} from './journal';
+import {MapScreen} from './map';
 import type {TabParamList} from './routes';
 import {SettingsScreen} from './settings';
 
@@ -58,6 +60,8 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={getTabOptions}>
       <Tab.Screen name="Journal" component={JournalScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -7,11 +7,14 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {BoardsScreen} from './boards';
 import {BoardEditorScreen} from './boards/BoardEditorScreen';
+import {InsightsScreen} from './insights';
 import {WelcomeScreen} from './onboarding';
 import {ConfirmEmailScreen} from './onboarding/ConfirmEmailScreen';
 import {SetPasswordScreen} from './onboarding/SetPasswordScreen';
 import {SignInAgainScreen} from './onboarding/SignInAgainScreen';
 import type {RootStackParamList} from './routes';
+import {SearchScreen} from './search';
+import {SessionListScreen} from './search/SessionListScreen';
 import {SessionDetailScreen} from './session';
 import {LogSessionScreen} from './session/LogSessionScreen';
 import {AboutScreen} from './settings/AboutScreen';
@@ -45,6 +48,9 @@ export function SignedInNavigator(): ReactElement {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="SessionList" component={SessionListScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Insights" component={InsightsScreen} />
       <Stack.Screen name="SpotPicker" component={SpotPickerScreen} />
       <Stack.Screen name="Boards" component={BoardsScreen} />
       <Stack.Screen name="CustomSpots" component={CustomSpotsScreen} />

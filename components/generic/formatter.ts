@@ -4,6 +4,7 @@ import {getCompassPoint} from '../../models/geo';
 import {
   DAY_MS,
   getLocalDateTime,
+  HOUR_MS,
   MINUTE_MS,
   type StartTime,
 } from '../../models/localTime';
@@ -56,6 +57,8 @@ export interface Formatter {
   formatDate(date: string, style: DateStyle): string;
   /** The clock reading at the spot. */
   formatTime(startTime: StartTime): string;
+  /** A full hour from 0 to 24, as short as the locale allows. */
+  formatHour(hour: number): string;
   /** Today, Yesterday or the date at the spot, with the year if it is another one. */
   formatDay(startTime: StartTime): string;
 }
@@ -95,6 +98,10 @@ function getDateFormat(
     new Intl.DateTimeFormat(locale, {...options, timeZone: 'UTC'});
   dateFormats.set(key, format);
   return format;
+}
+
+function lowerCaseDayPeriod(time: string): string {
+  return time.replace(/[AP]M/, period => period.toLowerCase());
 }
 
 export function createFormatter({
@@ -186,9 +193,17 @@ export function createFormatter({
         minute: '2-digit',
         hourCycle: uses24HourClock ? 'h23' : 'h12',
       });
-      return format
-        .format(Date.parse(startAt) + utcOffsetMin * MINUTE_MS)
-        .replace(/[AP]M/, period => period.toLowerCase());
+      return lowerCaseDayPeriod(
+        format.format(Date.parse(startAt) + utcOffsetMin * MINUTE_MS),
+      );
+    },
+
+    formatHour(hour) {
+      const format = getDateFormat(locale, {
+        hour: 'numeric',
+        hourCycle: uses24HourClock ? 'h23' : 'h12',
+      });
+      return lowerCaseDayPeriod(format.format(hour * HOUR_MS));
     },
 
     formatDay(startTime) {

@@ -1,0 +1,130 @@
+export const totals = {
+  sessions_one: 'session',
+  sessions_other: 'sessions',
+  thisMonth: 'this month',
+  inTheWater: 'in the water',
+  spots_one: 'spot',
+  spots_other: 'spots',
+  averageStars: 'avg stars',
+};
+
+export const onThisDay = {
+  title: 'On this day',
+  yearsAgo_one: '{{count}} year ago',
+  yearsAgo_other: '{{count}} years ago',
+  moreSessions_one: '{{count}} more session',
+  moreSessions_other: '{{count}} more sessions',
+};
+
+export const calendar = {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  jumpToMonth: 'Jump to a month',
+  monthButton: '{{month}}. Jump to a month',
+  dateWithSessions_one: '{{date}}, {{count}} session',
+  dateWithSessions_other: '{{date}}, {{count}} sessions',
+  emptyMonthTitle: 'No sessions this month',
+  emptyMonthMessage: 'Each day you surf gets a dot. Tap a day to log one.',
+  emptyDayTitle: 'No sessions on this day',
+  emptyDayMessage: 'Were you out there? It’s not too late to add it.',
+  logOnDay: 'Log a session on this day',
+  futureTitle: 'Still on the horizon',
+  futureMessage: 'Come back and log it once you’ve surfed.',
+  backToToday: 'Back to today',
+};
+
+export const map = {
+  label: 'Map of your spots',
+  locate: 'Show where I am',
+  position: 'You are here',
+  addSpot: 'Add a spot',
+  showAll: 'Show all my spots',
+  pin_one: '{{name}}, {{count}} session',
+  pin_other: '{{name}}, {{count}} sessions',
+  cluster_one: '{{spotCount}} spots, {{count}} session',
+  cluster_other: '{{spotCount}} spots, {{count}} sessions',
+  lastSession: 'last on {{date}}',
+  unusedSpot: 'No sessions yet. Log the first one.',
+  emptyTitle: 'No spots yet',
+  emptyMessage:
+    'Every spot you surf gets a pin. Touch and hold the map to add one of your own.',
+  offlineMessage:
+    'Your pins are all here. The map behind them may stay blank until you’re back online.',
+  deniedTitle: 'Location is turned off',
+  deniedMessage: 'Allow it in Settings to see where you are on the map.',
+  unavailableTitle: 'We couldn’t find you',
+  unavailableMessage: 'Step into the open and try again.',
+};
+
+export const search = {
+  title: 'Search',
+  field: 'Search notes, spots and boards',
+  spot: 'Spot',
+  board: 'Board',
+  stars: 'Stars',
+  year: 'Year',
+  any: 'Any',
+  noOptions: 'None of the sessions found has one.',
+  emptyTitle: 'Nothing found',
+  emptyMessage: 'Try another word, or fewer filters.',
+  reset: 'Show all sessions',
+  emptyListTitle: 'No sessions here',
+  emptyListMessage: 'They’ll show up as you log them.',
+};
+
+export const insights = {
+  title: 'Insights',
+  period: 'Period',
+  twelveMonths: '12 months',
+  allTime: 'All time',
+  byMonth: 'Sessions by month',
+  byWeekday: 'By weekday',
+  byHour: 'By start time',
+  byWaveHeight: 'By wave height ({{unit}})',
+  noWaveHeights: 'Add a wave height to your sessions to see this chart.',
+  itemWithSessions_one: '{{name}}, {{count}} session',
+  itemWithSessions_other: '{{name}}, {{count}} sessions',
+  range: '{{low}}–{{high}}',
+  signedRange: '{{low}} to {{high}}',
+  openRange: '{{low}}+',
+  openHeightRange: '{{low}} and up',
+  topSpots: 'Top spots',
+  topBoards: 'Top boards',
+  showAll: 'Show all {{total}}',
+  showFewer: 'Show fewer',
+  records: 'Records',
+  biggestWaves: 'Biggest waves',
+  longestSession: 'Longest session',
+  busiestMonth: 'Busiest month',
+  longestStreak: 'Longest streak',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  emptyTitle: 'Nothing to chart yet',
+  emptyMessage:
+    'Log a few sessions and see when, where and on what you surf best.',
+  emptyPeriodTitle: 'A flat spell',
+  emptyPeriodMessage: 'There are no sessions in this period.',
+  showAllTime: 'Show all time',
+};
+
+export const bestConditions = {
+  title: 'When it’s best for you',
+  basis_one: 'From your {{count}} session with 4 or 5 stars',
+  basis_other: 'From your {{count}} sessions with 4 or 5 stars',
+  missing_one:
+    '{{count}} more session here with 4 or 5 stars and conditions, and we’ll show what your best days have in common.',
+  missing_other:
+    '{{count}} more sessions here with 4 or 5 stars and conditions, and we’ll show what your best days have in common.',
+  progress: '{{current}} of {{total}}',
+  chooseSpot: 'Choose a spot',
+  spotButton: '{{name}}. Choose another spot',
+  swell: 'Swell {{details}}',
+  wind: 'Wind {{details}}',
+  tide: 'Tide {{details}}',
+  rising: 'rising',
+  falling: 'falling',
+  slack: 'slack',
+  board: '{{name}}, {{stars}} stars on average',
+};
