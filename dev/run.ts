@@ -1,5 +1,6 @@
 // `npm run dev`: starts the server, its jobs, a mail sink, Metro and the preview.
 import path from 'node:path';
+import {seedDemoAccount} from './demo';
 import {prepareBackend, startService} from './stack/backend';
 import {importSampleForecast} from './stack/forecast';
 import {startMetro} from './stack/metro';
@@ -46,6 +47,7 @@ async function main(): Promise<void> {
     exitWithProcess(name, await startService(config, name, createLogger(name)));
   }
   await importSampleForecast(config);
+  const demoLogin = await seedDemoAccount(config);
 
   const metro = await startMetro(createLogger('metro'));
   exitWithProcess('metro', metro);
@@ -54,7 +56,9 @@ async function main(): Promise<void> {
     metroUrl: metro.url,
     port: PREVIEW_PORT,
   });
-  console.log(`\nPreview  ${preview.pageUrl}\nAPI      ${config.apiUrl}\n`);
+  console.log(
+    `\nPreview  ${preview.pageUrl}\nAPI      ${config.apiUrl}\nSign in  ${demoLogin}\n`,
+  );
 }
 
 // Exiting ends the child processes too (see stack/processes.ts).

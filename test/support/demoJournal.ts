@@ -1,0 +1,1 @@
+export {seedDemoAccount, seedDemoJournal} from '../../dev/demo';
