@@ -144,13 +144,16 @@ def test_announces_a_conditions_event(client: TestClient, account: Account) -> N
 def test_discards_the_result_when_the_session_changes_during_the_lookup(
     client: TestClient, monkeypatch: pytest.MonkeyPatch
 ) -> None:
-    url = log_session(client)
+    # No other test's session starts at this time.
+    start_at = START_AT + timedelta(minutes=7)
+    url = log_session(client, start_at)
     import_fields(WIND | SWELL, START_AT)
     original_capture = client.get(url).json()["capturedConditions"]
     refreshed_capture = original_capture | {"windKn": 3, "swellFt": 2}
 
     def refresh_during_lookup(*arguments: Any) -> object:
-        client.patch(url, json={"capturedConditions": refreshed_capture}).raise_for_status()
+        if start_at in arguments:
+            client.patch(url, json={"capturedConditions": refreshed_capture}).raise_for_status()
         return add_missing_forecasts(*arguments)
 
     monkeypatch.setattr(late_data, "add_missing_forecasts", refresh_during_lookup)

@@ -1,5 +1,6 @@
 """Writes to the forecast store. The caller commits."""
 
+from contextlib import closing
 from dataclasses import asdict
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
@@ -12,6 +13,8 @@ from glassoff.conditions.forecasts.grib import EncodedStep, decode_step, read_st
 from glassoff.conditions.forecasts.models import STEP_KEY_COLUMNS, ForecastStep, ForecastTile
 from glassoff.conditions.forecasts.quantities import Quantity
 from glassoff.conditions.forecasts.tiles import pack_tiles
+
+COPY_TILES = "COPY forecast_tile (step_id, tile_index, content) FROM STDIN (FORMAT BINARY)"
 
 
 def import_file(db_session: Session, path: Path) -> int:
@@ -38,13 +41,15 @@ def _store_step(db_session: Session, step: EncodedStep) -> bool:
     step_id = _upsert_step(db_session, step)
     if step_id is None:
         return False
-    rows = [
-        {"step_id": step_id, "tile_index": index, "content": content}
-        for index, content in pack_tiles(decode_step(step)).items()
-    ]
+    tiles = pack_tiles(decode_step(step))
     db_session.exec(delete(ForecastTile).where(col(ForecastTile.step_id) == step_id))
-    if rows:
-        db_session.connection().execute(insert(ForecastTile), rows)
+    with (
+        closing(db_session.connection().connection.cursor()) as cursor,
+        cursor.copy(COPY_TILES) as copy,
+    ):
+        copy.set_types(["int8", "int4", "bytea"])
+        for index, content in tiles.items():
+            copy.write_row((step_id, index, content))
     return True
 
 
