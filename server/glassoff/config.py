@@ -1,5 +1,6 @@
 """Settings, read from the environment. docs/server.md describes each one."""
 
+from email.utils import parseaddr
 from functools import cache
 from pathlib import Path
 from typing import Annotated
@@ -33,6 +34,12 @@ def validate_rate_limit(rate_limit: str) -> str:
     return rate_limit
 
 
+def validate_sender(sender: str) -> str:
+    if "@" not in parseaddr(sender)[1]:
+        raise ValueError("MAIL_FROM must hold an address, as in `Glassoff <hello@example.com>`")
+    return sender
+
+
 RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 SmtpUrl = Annotated[
     AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtp+starttls", "smtps"], host_required=True)
@@ -47,7 +54,7 @@ class Settings(BaseSettings):
     redis_prefix: str = "glassoff"
     secret_key: Annotated[SecretStr, AfterValidator(validate_secret_key)]
     smtp_url: SmtpUrl
-    mail_from: str
+    mail_from: Annotated[str, AfterValidator(validate_sender)]
     media_directory: Path
     forecast_directory: Path
     forecast_retention_days: Annotated[int, Field(ge=1, le=36_500)] = 365

@@ -14,6 +14,7 @@ from glassoff.conditions.routes import router as conditions_router
 from glassoff.config import get_settings
 from glassoff.error_handlers import PayloadTooLargeMiddleware, add_error_handlers
 from glassoff.errors import ERROR_RESPONSES
+from glassoff.export.routes import router as export_router
 from glassoff.health.routes import router as health_router
 from glassoff.logs import configure_logging
 from glassoff.media.routes import router as media_router
@@ -58,5 +59,6 @@ app.include_router(sessions_router)
 app.include_router(boards_router)
 app.include_router(spots_router)
 app.include_router(media_router)
+app.include_router(export_router)
 app.include_router(sync_router)
 app.include_router(conditions_router)

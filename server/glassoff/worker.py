@@ -12,6 +12,7 @@ from glassoff.database import get_engine
 TASK_MODULES: list[str] = [
     "glassoff.accounts.tasks",
     "glassoff.conditions.tasks",
+    "glassoff.media.tasks",
 ]
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
@@ -28,6 +29,10 @@ BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     "delete-expired-forecasts": {
         "task": "glassoff.conditions.tasks.delete_expired_forecasts",
         "schedule": timedelta(hours=1),
+    },
+    "remove-orphaned-files": {
+        "task": "glassoff.media.tasks.remove_orphaned_files",
+        "schedule": timedelta(hours=6),
     },
     "delete-expired-credentials": {
         "task": "glassoff.accounts.tasks.delete_expired_credentials",

@@ -1,8 +1,10 @@
+import os
 from collections.abc import Callable, Iterator
+from contextlib import ExitStack
 from pathlib import Path
+from tempfile import TemporaryDirectory
 
 import pytest
-from aiosmtpd.controller import Controller
 from fastapi.testclient import TestClient
 
 from glassoff.config import get_settings
@@ -10,33 +12,44 @@ from glassoff.database import get_engine
 from glassoff.main import app
 from tests.support.accounts import Account, create_account
 from tests.support.environment import create_environment
-from tests.support.mailbox import Mailbox
+from tests.support.mailbox import Mailbox, run_mailbox
 from tests.support.network import find_free_port
+from tests.support.processes import ApiProcess, run_api
+
+MAILBOX_KEY = pytest.StashKey[Mailbox]()
+ENVIRONMENT_KEY = pytest.StashKey[dict[str, str]]()
+
+
+def pytest_configure(config: pytest.Config) -> None:
+    """Set the run's settings before collection, which already reads them for Celery tasks.
+
+    The run has one database. Tests stay independent by using accounts of their own.
+    """
+    stack = ExitStack()
+    config.add_cleanup(stack.close)
+    mailbox = config.stash[MAILBOX_KEY] = stack.enter_context(run_mailbox(find_free_port()))
+    directory = Path(stack.enter_context(TemporaryDirectory()))
+    variables = stack.enter_context(create_environment(directory, mailbox.port))
+    config.stash[ENVIRONMENT_KEY] = variables
+    os.environ.update(variables)
+    stack.callback(get_engine().dispose)
 
 
 @pytest.fixture(scope="session")
-def mailbox() -> Iterator[Mailbox]:
-    mailbox = Mailbox(find_free_port())
-    controller = Controller(mailbox, hostname="127.0.0.1", port=mailbox.port, ready_timeout=30)
-    controller.start()
-    yield mailbox
-    controller.stop()
+def mailbox(pytestconfig: pytest.Config) -> Mailbox:
+    return pytestconfig.stash[MAILBOX_KEY]
 
 
-@pytest.fixture(scope="session", autouse=True)
-def environment(
-    tmp_path_factory: pytest.TempPathFactory, mailbox: Mailbox
-) -> Iterator[dict[str, str]]:
-    """One database for the run. Tests stay independent by using accounts of their own."""
-    directory: Path = tmp_path_factory.mktemp("server")
-    with (
-        create_environment(directory, mailbox.port) as variables,
-        pytest.MonkeyPatch.context() as monkeypatch,
-    ):
-        for name, value in variables.items():
-            monkeypatch.setenv(name, value)
-        yield variables
-        get_engine().dispose()
+@pytest.fixture(scope="session")
+def environment(pytestconfig: pytest.Config) -> dict[str, str]:
+    return pytestconfig.stash[ENVIRONMENT_KEY]
+
+
+@pytest.fixture(scope="session")
+def api(environment: dict[str, str]) -> Iterator[ApiProcess]:
+    """A real API process on the run's database."""
+    with run_api(environment) as api:
+        yield api
 
 
 @pytest.fixture

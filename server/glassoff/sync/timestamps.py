@@ -5,10 +5,12 @@ from typing import Annotated
 
 from pydantic import Field
 
-OLDEST_TIMESTAMP = "000000000000000:server"
+from glassoff.errors import InvalidFieldError
 
-# The first digit stops at 8, so that the timestamp above any accepted one still has 15 digits.
-Timestamp = Annotated[str, Field(pattern=r"^[0-8][0-9]{14}:[a-z0-9]{1,32}$")]
+OLDEST_TIMESTAMP = "000000000000000:server"
+MAX_TIMESTAMP_LENGTH = 15 + 1 + 32
+
+Timestamp = Annotated[str, Field(pattern=r"^[0-9]{15}:[a-z0-9]{1,32}$")]
 
 
 def get_milliseconds(timestamp: str) -> int:
@@ -16,11 +18,19 @@ def get_milliseconds(timestamp: str) -> int:
 
 
 def format_timestamp(milliseconds: int) -> str:
+    if milliseconds >= 10**15:
+        raise InvalidFieldError("fieldTimestamps", "no timestamp is above the stored one")
     return f"{milliseconds:015d}:server"
 
 
 def create_correction_timestamp(previous: str) -> str:
-    """Just above `previous`, so that any later edit on a device still wins."""
+    """Return the timestamp just above `previous`.
+
+    It keeps the millisecond and extends the device id, because the next millisecond could
+    outrank the next edit of a device whose clock is behind.
+    """
+    if len(previous) < MAX_TIMESTAMP_LENGTH:
+        return f"{previous}0"
     return format_timestamp(get_milliseconds(previous) + 1)
 
 

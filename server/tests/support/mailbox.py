@@ -1,27 +1,36 @@
 import re
+from collections.abc import Iterator
+from contextlib import contextmanager
 from email import message_from_bytes, policy
-from email.message import EmailMessage
+from email.message import EmailMessage, Message
 
-from aiosmtpd.smtp import SMTP, Envelope, Session
+from aiosmtpd.controller import Controller
+from aiosmtpd.handlers import Message as MessageHandler
 
 
-class Mailbox:
-    """An aiosmtpd handler that keeps the messages by recipient."""
+class Mailbox(MessageHandler):
+    """Keeps the messages by recipient."""
 
     def __init__(self, port: int) -> None:
+        super().__init__()
         self.port = port
         self.messages: dict[str, list[EmailMessage]] = {}
 
-    async def receive_message(self, server: SMTP, session: Session, envelope: Envelope) -> str:
-        message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
-        for recipient in envelope.rcpt_tos:
-            self.messages.setdefault(recipient, []).append(message)
-        return "250 OK"
+    def handle_message(self, message: Message) -> None:
+        parsed = message_from_bytes(message.as_bytes(), policy=policy.default)
+        self.messages.setdefault(str(parsed["X-RcptTo"]), []).append(parsed)
 
     def get_latest_code(self, email: str) -> str:
         text = self.messages[email][-1].get_body(("plain",)).get_content()
         return re.findall(r"\b\d{6}\b", text)[0]
 
 
-# aiosmtpd looks the hook up by this name.
-Mailbox.handle_DATA = Mailbox.receive_message
+@contextmanager
+def run_mailbox(port: int) -> Iterator[Mailbox]:
+    mailbox = Mailbox(port)
+    controller = Controller(mailbox, hostname="127.0.0.1", port=port, ready_timeout=30)
+    controller.start()
+    try:
+        yield mailbox
+    finally:
+        controller.stop()
