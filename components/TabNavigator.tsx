@@ -14,6 +14,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../stylesheets/ThemeContext';
 import {fonts} from '../stylesheets/tokens';
 import {CalendarScreen} from './calendar';
+import {GalleryScreen} from './gallery';
 import {JournalScreen} from './journal';
 import {MapScreen} from './map';
 import type {TabParamList} from './routes';
@@ -61,6 +62,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator screenOptions={getTabOptions}>
       <Tab.Screen name="Journal" component={JournalScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Gallery" component={GalleryScreen} />
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -8,6 +8,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {BoardsScreen} from './boards';
 import {BoardEditorScreen} from './boards/BoardEditorScreen';
 import {InsightsScreen} from './insights';
+import {MediaViewerScreen} from './gallery/viewer';
 import {WelcomeScreen} from './onboarding';
 import {ConfirmEmailScreen} from './onboarding/ConfirmEmailScreen';
 import {SetPasswordScreen} from './onboarding/SetPasswordScreen';
@@ -65,6 +66,7 @@ export function SignedInNavigator(): ReactElement {
         <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -9,6 +9,7 @@ import {createBackgroundTask} from '../backgroundTask';
 import {openDatabase} from '../database/database';
 import {updateSyncState} from '../database/syncState';
 import type {DeviceCapabilities} from '../device/types';
+import {createMediaService} from '../media/mediaService';
 import {countUnsentChanges} from '../sync/status';
 import {createSyncEngine} from '../sync/syncEngine';
 import {
@@ -66,12 +67,18 @@ export async function openAccount(
     onAccountDeleted: events.onAccountDeleted,
   });
   const refreshTask = createBackgroundTask({run: refreshAccount});
+  const media = createMediaService({
+    database,
+    api,
+    device,
+    directory: mediaDirectory,
+  });
   const sync = await createSyncEngine({
     database,
     api,
     network: device.network,
     appState: device.appState,
-    services: [refreshTask],
+    services: [refreshTask, media.uploadQueue],
   });
 
   function setNeedsSignIn(value: boolean): void {
@@ -118,7 +125,7 @@ export async function openAccount(
       database,
       api,
       sync,
-      mediaDirectory,
+      media,
     }),
     resume(newCredentials) {
       credentials = newCredentials;
@@ -132,6 +139,7 @@ export async function openAccount(
     async close(retention) {
       isClosed = true;
       await sync.dispose();
+      await media.dispose();
       const shouldErase =
         retention === 'keepIfUnsent'
           ? (await countUnsentChanges(database)).unsentCount === 0

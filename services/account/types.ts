@@ -3,6 +3,7 @@ import type {User} from '../../models/user';
 import type {Api} from '../api/client';
 import type {Database} from '../database/database';
 import type {Unsubscribe} from '../device/types';
+import type {MediaService} from '../media/mediaService';
 import type {SyncEngine} from '../sync/syncEngine';
 
 /** These keep their identity for as long as one account stays signed in. */
@@ -10,8 +11,7 @@ export interface AccountServices {
   database: Database;
   api: Api;
   sync: SyncEngine;
-  /** Relative to the documents directory. */
-  mediaDirectory: string;
+  media: MediaService;
 }
 
 export interface SignedInState extends AccountServices {
@@ -37,7 +37,7 @@ export interface AccountController {
   dispose(): Promise<void>;
   /** Applies at once, offline too. */
   setPreferences(changes: Partial<Preferences>): Promise<void>;
-  /** Keeps the local journal only if it has unsent changes. Works offline. */
+  /** Keeps the local journal only with unsent changes or `needsSignIn`. Works offline. */
   signOut(): Promise<void>;
 
   // The rest need a connection, and reject with an `ApiError`.

@@ -1,0 +1,51 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {GallerySession} from '../../../services/database/gallery';
+import {useTheme} from '../../../stylesheets/ThemeContext';
+import {sizes, spacing} from '../../../stylesheets/tokens';
+import {AppText} from '../../generic/AppText';
+import {joinDetails} from '../../generic/formatter';
+import {Tappable} from '../../generic/Tappable';
+import {useFormatter} from '../../generic/useFormatter';
+
+export function SessionLink({
+  session,
+  onPress,
+}: {
+  session: GallerySession;
+  onPress: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const theme = useTheme();
+  const {formatDay, formatTime} = useFormatter();
+  const start = joinDetails([formatDay(session), formatTime(session)]);
+  return (
+    <Tappable
+      aria-label={t('viewer.openSession', {
+        details: joinDetails([session.spotName, start]),
+      })}
+      onPress={onPress}
+      style={styles.link}>
+      <View style={styles.text}>
+        <AppText variant="heading" numberOfLines={1}>
+          {session.spotName}
+        </AppText>
+        <AppText variant="secondary">{start}</AppText>
+      </View>
+      <ChevronRight size={sizes.icon} color={theme.text} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: {flex: 1},
+});

@@ -1,0 +1,68 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../../stylesheets/tokens';
+import {AppText} from '../generic/AppText';
+import {Card} from '../generic/Card';
+import {Notice} from '../generic/Notice';
+import {ProgressBar} from '../generic/ProgressBar';
+import {TextButton} from '../generic/TextButton';
+import type {MediaFile} from './useMediaFile';
+
+/** Covers its parent, and says in the middle why the full file is not shown yet. */
+export function MediaFileStatus({
+  file: {status, progress, retry},
+}: {
+  file: Omit<MediaFile, 'uri'>;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  if (status === 'ready') {
+    return null;
+  }
+  return (
+    <View style={styles.overlay}>
+      <View style={styles.content}>
+        {status === 'loading' && (
+          <Card style={styles.loading}>
+            <AppText variant="secondaryMedium" isCentered>
+              {t('media.downloading')}
+            </AppText>
+            <ProgressBar label={t('media.downloading')} fraction={progress} />
+          </Card>
+        )}
+        {status === 'offline' && (
+          <Notice
+            icon={CloudOff}
+            title={t('media.offlineTitle')}
+            message={t('media.offlineMessage')}
+          />
+        )}
+        {status === 'failed' && (
+          <Notice
+            isError
+            icon={CircleAlert}
+            title={t('media.downloadFailedTitle')}
+            message={t('media.downloadFailedMessage')}>
+            <TextButton label={t('common.retry')} onPress={retry} />
+          </Notice>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  content: {width: '100%', maxWidth: 300},
+  loading: {alignSelf: 'center', gap: spacing.sm},
+});
