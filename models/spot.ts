@@ -30,17 +30,19 @@ export const SPOT_REGISTERS: Registers<CustomSpotRecord> = {
   ...createFieldRegisters(['name', 'deleted']),
 };
 
-export function mergeSpots(
+/**
+ * The server's side wins a tie: before and after a restore, it can give one name
+ * two different suffixes with the same timestamp.
+ */
+export function mergePulledSpot(
   stored: CustomSpotRecord,
-  incoming: CustomSpotRecord,
+  pulled: CustomSpotRecord,
 ): CustomSpotRecord {
-  const merged = mergeRegisters(SPOT_REGISTERS, stored, incoming);
+  const merged = mergeRegisters(SPOT_REGISTERS, pulled, stored);
   // The server derives the station, so it is valid only for the server's location.
-  const hasIncomingLocation =
-    merged.lat === incoming.lat && merged.lon === incoming.lon;
-  return hasIncomingLocation
-    ? {...merged, tideStationId: incoming.tideStationId}
-    : merged;
+  const hasPulledLocation =
+    merged.lat === pulled.lat && merged.lon === pulled.lon;
+  return hasPulledLocation ? merged : {...merged, tideStationId: null};
 }
 
 /** Custom spot names are unique by this key. */

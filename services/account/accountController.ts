@@ -174,7 +174,11 @@ export function createAccountController(
     },
     async signOut() {
       const leaving = getAccount();
-      await leave(leaving, 'keepIfUnsent');
+      // After a 401 the server may have lost the account, and with it the backup.
+      await leave(
+        leaving,
+        leaving.getState().needsSignIn ? 'keep' : 'keepIfUnsent',
+      );
       // Not awaited, because signing out works offline. The token's only copy
       // is gone, and one that the server could not revoke expires by itself.
       Promise.allSettled([accountApi.revokeToken(leaving.getState().api)]);

@@ -7,6 +7,7 @@ const SERVER_ERROR_CODES = [
   'invalid_token',
   'account_deleted',
   'email_taken',
+  'email_already_confirmed',
   'rate_limited',
   'not_found',
   'payload_too_large',

@@ -3,7 +3,7 @@ import {mergeBoards} from '../../models/board';
 import type {MediaRecord} from '../../models/media';
 import type {SyncedRecord} from '../../models/merge';
 import {mergeSessions} from '../../models/session';
-import {mergeSpots} from '../../models/spot';
+import {mergePulledSpot} from '../../models/spot';
 import type {RemoteChanges} from '../api/records';
 import {splitIntoBatches} from '../database/batches';
 import type {Transaction} from '../database/database';
@@ -89,7 +89,7 @@ export async function applyChanges(
 ): Promise<void> {
   await applyTombstones(transaction, 'session', changes.deletedSessionIds);
   await applyTombstones(transaction, 'media', changes.deletedMediaIds);
-  await mergeIntoStore(transaction, spotStore, mergeSpots, changes.spots);
+  await mergeIntoStore(transaction, spotStore, mergePulledSpot, changes.spots);
   await mergeIntoStore(transaction, boardStore, mergeBoards, changes.boards);
   const liveSessions = await excludeTombstoned(
     transaction,
