@@ -100,18 +100,21 @@ describe('calculateBestConditions', () => {
 
 describe('selectBestBoard', () => {
   it('ignores a board that was ridden once', () => {
-    const regularBoard = {sessionCount: 2, averageStars: 4};
+    const regularBoard = {name: 'Fish', sessionCount: 2, averageStars: 4};
     expect(
-      selectBestBoard([{sessionCount: 1, averageStars: 5}, regularBoard]),
+      selectBestBoard([
+        {name: 'Gun', sessionCount: 1, averageStars: 5},
+        regularBoard,
+      ]),
     ).toBe(regularBoard);
   });
 
   it('prefers the higher average, then the larger count', () => {
-    const expected = {sessionCount: 4, averageStars: 4.5};
+    const expected = {name: 'Log', sessionCount: 4, averageStars: 4.5};
     expect(
       selectBestBoard([
-        {sessionCount: 9, averageStars: 4},
-        {sessionCount: 2, averageStars: 4.5},
+        {name: 'Fish', sessionCount: 9, averageStars: 4},
+        {name: 'Gun', sessionCount: 2, averageStars: 4.5},
         expected,
       ]),
     ).toBe(expected);

@@ -38,6 +38,7 @@ export interface BestConditions {
 }
 
 export interface BoardRating {
+  name: string;
   sessionCount: number;
   averageStars: number;
 }
@@ -91,9 +92,9 @@ export function calculateBestConditions(
 }
 
 /** Returns the board with the highest average, ignoring boards that were ridden once. */
-export function selectBestBoard<Rating extends BoardRating>(
-  ratings: readonly Rating[],
-): Rating | null {
+export function selectBestBoard(
+  ratings: readonly BoardRating[],
+): BoardRating | null {
   const rankedRatings = ratings
     .filter(rating => rating.sessionCount >= MIN_BOARD_SESSION_COUNT)
     .sort(

@@ -1,5 +1,6 @@
-import {addDays, getMonth, getMonthNumber} from './calendar';
+import {getMonth, getMonthNumber} from './calendar';
 import type {DateRange} from './calendar';
+import {DAY_MS} from './localTime';
 import {countBy, findMaximum} from './statistics';
 import {convertToFeet} from './units';
 import type {HeightUnit} from './units';
@@ -14,7 +15,7 @@ const WAVE_HEIGHT_EDGES: Record<HeightUnit, number[]> = {
 /** The fields of a session that the charts and records read. */
 export interface SessionFacts {
   id: string;
-  spotName: string | null;
+  spotId: string;
   localDate: string;
   localWeekday: number;
   localHour: number;
@@ -118,14 +119,17 @@ export function calculateDistributions(
 
 function findLongestStreak(datesNewestFirst: string[]): Streak | null {
   const streaks: Streak[] = [];
+  let laterDateMs = NaN;
   for (const date of new Set(datesNewestFirst)) {
+    const dateMs = Date.parse(date);
     const streak = streaks.at(-1);
-    if (streak?.fromDate === addDays(date, 1)) {
+    if (streak && laterDateMs - dateMs === DAY_MS) {
       streak.fromDate = date;
       streak.dayCount += 1;
     } else {
       streaks.push({fromDate: date, toDate: date, dayCount: 1});
     }
+    laterDateMs = dateMs;
   }
   const longest = findMaximum(streaks, streak => streak.dayCount);
   return longest && longest.value > 1 ? longest.item : null;

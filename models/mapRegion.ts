@@ -12,7 +12,7 @@ const DEFAULT_MIN_SPAN_DEG = 0.05;
 const MAX_LAT = 85;
 // Leaves room for the pins at the sides, and for the header and callout at the ends.
 const LON_PADDING_FACTOR = 1.4;
-const LAT_PADDING_FACTOR = 2;
+const LAT_PADDING_FACTOR = 2.8;
 
 /** Returns the equivalent longitude from -180 (inclusive) to 180 (exclusive). */
 function normalizeLongitude(lon: number): number {

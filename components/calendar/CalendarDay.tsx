@@ -88,10 +88,10 @@ export function CalendarDay({
 
 const useStyles = createThemedStyles(theme =>
   StyleSheet.create({
-    day: {alignSelf: 'stretch', height: 48, alignItems: 'center', gap: 2},
+    day: {alignSelf: 'stretch', height: 48, alignItems: 'center', gap: 1},
     circle: {
-      width: 36,
-      height: 36,
+      width: 33,
+      height: 33,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radius.pill,

@@ -5,20 +5,21 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import Wind from 'lucide-react-native/icons/wind';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {MIN_SAMPLE_COUNT} from '../../models/bestConditions';
 import {
   getSpotBestConditions,
   type SpotBestConditions,
 } from '../../services/database/insights';
+import {spacing} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
-import {Chip} from '../generic/Chip';
-import {ChipGroup} from '../generic/ChipGroup';
 import {SurfboardIcon} from '../generic/icons';
 import {ProgressBar} from '../generic/ProgressBar';
 import {useDatabaseQuery} from '../generic/useDatabaseQuery';
 import {useFormatter} from '../generic/useFormatter';
 import {describeConditionRanges} from './describeConditionRanges';
+import {FindingTile} from './FindingTile';
 import {TitledCard} from './TitledCard';
 
 const TREND_ICONS = {
@@ -56,22 +57,35 @@ function Findings({
       <AppText variant="secondary" color="textMuted">
         {t('bestConditions.basis', {count: sampleCount})}
       </AppText>
-      <ChipGroup>
-        {swell !== null && <Chip icon={Waves} label={swell} />}
-        {wind !== null && <Chip icon={Wind} label={wind} />}
-        {tide !== null && (
-          <Chip icon={TREND_ICONS[ranges.tideTrend ?? 'slack']} label={tide} />
-        )}
+      <View style={styles.tiles}>
+        <FindingTile
+          icon={Waves}
+          label={t('bestConditions.swell')}
+          parts={swell}
+        />
+        <FindingTile
+          icon={Wind}
+          label={t('bestConditions.wind')}
+          parts={wind}
+        />
+        <FindingTile
+          icon={TREND_ICONS[ranges.tideTrend ?? 'slack']}
+          label={t('bestConditions.tide')}
+          parts={tide}
+        />
         {bestBoard && (
-          <Chip
+          <FindingTile
             icon={SurfboardIcon}
-            label={t('bestConditions.board', {
-              name: bestBoard.name,
-              stars: formatter.formatNumber(bestBoard.averageStars, 1),
-            })}
+            label={t('bestConditions.board')}
+            parts={[
+              bestBoard.name,
+              t('bestConditions.boardStars', {
+                stars: formatter.formatNumber(bestBoard.averageStars, 1),
+              }),
+            ]}
           />
         )}
-      </ChipGroup>
+      </View>
     </>
   );
 }
@@ -99,3 +113,12 @@ export function BestConditionsCard({
     </TitledCard>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+});

@@ -52,7 +52,7 @@ export function InsightsReport({
         filterField="spotId"
         onOpen={onOpen}
       />
-      <RecordsCard records={insights.records} />
+      <RecordsCard insights={insights} />
       <TitledCard title={t('insights.byWeekday')}>
         <BarChart
           bars={createWeekdayBars(

@@ -8,7 +8,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {getMonthRange} from '../../models/calendar';
-import type {Records, SessionRecord} from '../../models/insights';
+import type {SessionRecord} from '../../models/insights';
+import type {Insights} from '../../services/database/insights';
 import {spacing} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
 import {joinDetails} from '../generic/formatter';
@@ -29,11 +30,12 @@ function RecordRow({
   );
 }
 
-export function RecordsCard({records}: {records: Records}): ReactElement {
+export function RecordsCard({insights}: {insights: Insights}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDate, formatHeight, formatDuration} = useFormatter();
-  const {maxWaveHeight, maxDuration, busiestMonth, longestStreak} = records;
+  const {maxWaveHeight, maxDuration, busiestMonth, longestStreak} =
+    insights.records;
 
   function getSessionProps({item}: SessionRecord): {
     subtitle: string;
@@ -41,7 +43,7 @@ export function RecordsCard({records}: {records: Records}): ReactElement {
   } {
     return {
       subtitle: joinDetails([
-        item.spotName,
+        insights.spots.find(spot => spot.id === item.spotId)?.name,
         formatDate(item.localDate, 'dayMonthYear'),
       ]),
       onPress: () => navigation.navigate('SessionDetail', {sessionId: item.id}),

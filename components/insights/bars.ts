@@ -9,6 +9,8 @@ import type {Bucket} from '../../models/insights';
 import type {Formatter} from '../generic/formatter';
 import type {Bar} from './sessionLink';
 
+const MAX_HOUR_LABEL_COUNT = 7;
+
 export function createMonthBars(
   monthCounts: readonly number[],
   months: readonly string[],
@@ -45,7 +47,10 @@ export function createHourBars(
       low: formatHour(min),
       high: formatHour(max ?? 0),
     }),
-    axisLabel: index % 2 === 0 ? formatHour(min) : '',
+    axisLabel:
+      buckets.length <= MAX_HOUR_LABEL_COUNT || index % 2 === 0
+        ? formatHour(min)
+        : '',
     sessionCount,
     filter: {minHour: min, maxHour: max ?? undefined},
   }));

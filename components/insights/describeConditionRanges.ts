@@ -4,11 +4,12 @@ import type {ConditionRanges} from '../../models/bestConditions';
 import type {ValueRange} from '../../models/statistics';
 import type {Formatter, Quantity} from '../generic/formatter';
 
-/** A member is null when none of its ranges is known. */
-export type ConditionDescriptions = Record<
-  'swell' | 'wind' | 'tide',
-  string | null
->;
+/** The known parts of each source, the most important first. */
+export type ConditionDescriptions = Record<'swell' | 'wind' | 'tide', string[]>;
+
+function omitNulls(parts: (string | null)[]): string[] {
+  return parts.filter(part => part !== null);
+}
 
 export function describeConditionRanges(
   ranges: ConditionRanges,
@@ -41,25 +42,17 @@ export function describeConditionRanges(
     return low === high ? low : t('insights.range', {low, high});
   }
 
-  function joinParts(
-    source: keyof ConditionDescriptions,
-    parts: (string | null)[],
-  ): string | null {
-    const details = parts.filter(part => part !== null).join(', ');
-    return details === '' ? null : t(`bestConditions.${source}`, {details});
-  }
-
   return {
-    swell: joinParts('swell', [
+    swell: omitNulls([
       formatQuantities(ranges.swellFt, formatter.formatHeight),
       formatQuantities(ranges.swellPeriodS, formatter.formatPeriod),
       formatDirections(ranges.swellDirDeg),
     ]),
-    wind: joinParts('wind', [
+    wind: omitNulls([
       formatQuantities(ranges.windKn, formatter.formatSpeed),
       formatDirections(ranges.windDirDeg),
     ]),
-    tide: joinParts('tide', [
+    tide: omitNulls([
       formatQuantities(ranges.tideFt, formatter.formatHeight),
       ranges.tideTrend && t(`bestConditions.${ranges.tideTrend}`),
     ]),

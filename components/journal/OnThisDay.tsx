@@ -23,7 +23,7 @@ export function OnThisDay(): ReactElement | null {
   if (!onThisDay) {
     return null;
   }
-  const {session, spot, coverMedia} = onThisDay.featured;
+  const {featured: session, coverMedia} = onThisDay;
   const otherCount = onThisDay.sessionCount - 1;
   const {year, month, day, hour} = getLocalDateTime(session);
 
@@ -42,7 +42,7 @@ export function OnThisDay(): ReactElement | null {
     <PreviewCard
       testID="on-this-day"
       label={t('onThisDay.title')}
-      title={spot?.name ?? t('session.unknownSpot')}
+      title={session.spotName ?? t('session.unknownSpot')}
       details={joinDetails([
         t('onThisDay.yearsAgo', {count: getYear(today) - year}),
         otherCount > 0 && t('onThisDay.moreSessions', {count: otherCount}),

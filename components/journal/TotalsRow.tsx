@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {SessionTotals} from '../../services/database/sessionList';
 import {spacing} from '../../stylesheets/tokens';
 import {Figure} from '../generic/Figure';
 import {useFormatter} from '../generic/useFormatter';
+
+const MIN_REGULAR_WIDTH = 360;
 
 interface TotalsRowProps {
   totals: SessionTotals;
@@ -24,9 +26,10 @@ export function TotalsRow({
   const {t} = useTranslation();
   const {formatNumber, formatHours} = useFormatter();
   const {sessionCount, totalDurationMin, spotCount, averageStars} = totals;
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const hours = formatHours(totalDurationMin);
   return (
-    <View testID="totals" style={styles.row}>
+    <View testID="totals" style={[styles.row, isNarrow && styles.narrow]}>
       <Figure
         value={formatNumber(sessionCount)}
         caption={countCaption ?? t('totals.sessions', {count: sessionCount})}
@@ -62,4 +65,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xl,
     rowGap: spacing.sm,
   },
+  narrow: {columnGap: spacing.md},
 });

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getYear} from '../../models/calendar';
+import {addDays} from '../../models/calendar';
 import {getLocalDateTime} from '../../models/localTime';
 import type {MapSpot} from '../../models/spotClusters';
 import {
@@ -15,6 +15,9 @@ import {useDatabaseQuery} from '../generic/useDatabaseQuery';
 import {useFormatter} from '../generic/useFormatter';
 import {useToday} from '../generic/useToday';
 import {PreviewCard} from '../journal/PreviewCard';
+
+/** A date this recent needs no year. */
+const UNAMBIGUOUS_DAY_COUNT = 330;
 
 /** Opens the spot's list, its only session, or the form for its first one. */
 export function SpotCallout({spot}: {spot: MapSpot}): ReactElement | null {
@@ -54,7 +57,7 @@ export function SpotCallout({spot}: {spot: MapSpot}): ReactElement | null {
       />
     );
   }
-  const {date, year, hour} = getLocalDateTime(lastSession);
+  const {date, hour} = getLocalDateTime(lastSession);
   return (
     <PreviewCard
       {...cardProps}
@@ -63,7 +66,9 @@ export function SpotCallout({spot}: {spot: MapSpot}): ReactElement | null {
         t('map.lastSession', {
           date: formatDate(
             date,
-            year === getYear(today) ? 'dayMonth' : 'dayMonthYear',
+            date > addDays(today, -UNAMBIGUOUS_DAY_COUNT)
+              ? 'dayMonth'
+              : 'dayMonthYear',
           ),
         }),
       ])}

@@ -1,5 +1,7 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Star from 'lucide-react-native/icons/star';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -10,10 +12,18 @@ import {sizes} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
 import {BottomSheet} from '../generic/BottomSheet';
 import {Chip} from '../generic/Chip';
+import {SurfboardIcon} from '../generic/icons';
 import {ListRow} from '../generic/ListRow';
 import {RowGroup} from '../generic/RowGroup';
 import {useDatabaseQuery} from '../generic/useDatabaseQuery';
 import {listFacetOptions, type Facet, type FacetOption} from './facets';
+
+const FACET_ICONS = {
+  spot: MapPin,
+  board: SurfboardIcon,
+  stars: Star,
+  year: CalendarDays,
+};
 
 interface FacetProps {
   facet: Facet;
@@ -86,7 +96,7 @@ export function FacetChip(props: FacetProps): ReactElement {
   return (
     <>
       <Chip
-        icon={ChevronDown}
+        icon={FACET_ICONS[facet]}
         label={selected?.label ?? title}
         isSelected={selected !== undefined}
         onPress={openSheet}

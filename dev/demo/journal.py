@@ -134,7 +134,7 @@ def invent_session(random: Random, day: date, age_days: int) -> DemoSession:
     conditions = invent_wind_and_swell(random, strength, 205 if is_south_swell else 290, hour)
     stars = calculate_stars(random, conditions)
     wave_height_ft = round(conditions["swellFt"] * conditions["swellPeriodS"] / 6) / 2
-    has_photos = random.random() < (0.6 if stars == 5 or age_days < 21 else 0.08)
+    has_photos = random.random() < (0.6 if stars == 5 or age_days < 21 else 0.08) or age_days == 0
     return DemoSession(
         spot=spot,
         location=location,

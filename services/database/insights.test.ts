@@ -10,6 +10,7 @@ import {createBoard} from './boards';
 import type {Database} from './database';
 import {getInsights, getSpotBestConditions} from './insights';
 import type {Insights} from './insights';
+import type {SessionFilter} from './sessionFilter';
 import {getSessionTotals} from './sessionList';
 
 const NOW = new Date('2026-08-01T00:00:00Z');
@@ -122,7 +123,7 @@ describe('getInsights', () => {
   });
 
   it('gives each bucket the count of the filter that opens it', async () => {
-    const countSessions = async (filter: object) =>
+    const countSessions = async (filter: SessionFilter) =>
       (await getSessionTotals(database, {year: 2026, ...filter})).sessionCount;
     for (const {min, max, sessionCount} of insights.hourBuckets) {
       expect(await countSessions({minHour: min, maxHour: max})).toBe(
@@ -141,7 +142,7 @@ describe('getInsights', () => {
 
   it('finds the records of the period', () => {
     expect(insights.records).toMatchObject({
-      maxWaveHeight: {value: 8, item: {spotName: 'Uluwatu'}},
+      maxWaveHeight: {value: 8, item: {spotId: ULUWATU}},
       maxDuration: {value: 150, item: {localDate: '2026-07-01'}},
       busiestMonth: {month: '2026-01', sessionCount: 3},
       longestStreak: {

@@ -1,13 +1,16 @@
-import {desc, inArray, min} from 'drizzle-orm';
+import {desc, eq, inArray, min} from 'drizzle-orm';
 import {getYear} from '../../models/calendar';
+import type {StartTime} from '../../models/localTime';
+import {selectCoverMedia, selectVisibleMedia} from '../../models/media';
+import type {Media} from '../../models/media';
 import type {Queryable} from './database';
-import {sessions} from './schema';
-import {getSession} from './sessionList';
-import type {SessionDetail} from './sessionList';
+import {listSessionMedia} from './media';
+import {sessions, spots} from './schema';
 
 export interface OnThisDay {
   /** The best rated of the sessions, and the most recent of a tie. */
-  featured: SessionDetail;
+  featured: StartTime & {id: string; stars: number; spotName: string | null};
+  coverMedia: Media | null;
   sessionCount: number;
 }
 
@@ -26,11 +29,25 @@ export async function getOnThisDay(
     (_, index) => `${firstYear + index}${today.slice('YYYY'.length)}`,
   );
   const matches = await database.orm
-    .select({id: sessions.id})
+    .select({
+      id: sessions.id,
+      startAt: sessions.startAt,
+      utcOffsetMin: sessions.utcOffsetMin,
+      stars: sessions.stars,
+      spotName: spots.name,
+    })
     .from(sessions)
+    .leftJoin(spots, eq(spots.id, sessions.spotId))
     .where(inArray(sessions.localDate, dates))
     .orderBy(desc(sessions.stars), desc(sessions.startAt));
-  const featured =
-    matches.length > 0 ? await getSession(database, matches[0].id) : null;
-  return featured && {featured, sessionCount: matches.length};
+  const featured = matches.at(0);
+  if (!featured) {
+    return null;
+  }
+  const mediaItems = await listSessionMedia(database, featured.id);
+  return {
+    featured,
+    coverMedia: selectCoverMedia(selectVisibleMedia(mediaItems)),
+    sessionCount: matches.length,
+  };
 }

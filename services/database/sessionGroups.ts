@@ -16,7 +16,6 @@ export interface NamedSessionGroup {
   id: string;
   name: string;
   sessionCount: number;
-  averageStars: number;
 }
 
 function groupByValue<Value>(
@@ -43,7 +42,6 @@ function groupByParent(
       id: parents.id,
       name: parents.name,
       sessionCount: count(),
-      averageStars: sql<number>`avg(${sessions.stars})`,
     })
     .from(sessions)
     .innerJoin(parents, eq(parents.id, parentId))
