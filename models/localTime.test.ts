@@ -78,10 +78,8 @@ it("uses the device's offset for a zone that the platform rejects", () => {
   );
 });
 
-it('refuses a malformed date', () => {
-  expect(() => resolveLocalTime('7 March', '07:00', CALIFORNIA)).toThrow(
-    RangeError,
-  );
+it.each(['7 March', '2026-02-30'])('refuses the date %s', date => {
+  expect(() => resolveLocalTime(date, '07:00', CALIFORNIA)).toThrow(RangeError);
 });
 
 it('agrees with Intl on the clock reading of any instant', () => {

@@ -82,9 +82,13 @@ export function resolveLocalTime(
   timeZone: string,
 ): StartTime {
   const localMs = Date.parse(`${date}T${time}Z`);
-  if (Number.isNaN(localMs)) {
+  // Date.parse accepts other formats, and moves 30 February into March.
+  if (
+    Number.isNaN(localMs) ||
+    !new Date(localMs).toISOString().startsWith(date)
+  ) {
     throw new RangeError(
-      `date and time must be YYYY-MM-DD and HH:mm, received ${date} ${time}`,
+      `date and time must be a valid YYYY-MM-DD and HH:mm, received ${date} ${time}`,
     );
   }
   const getInstant = (offsetMin: number): Date =>
