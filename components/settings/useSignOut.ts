@@ -8,7 +8,7 @@ import {useSaveAction} from '../generic/useSaveAction';
 /** Returns a function that asks first, with the count of the unsent changes. */
 export function useSignOut(): () => Promise<void> {
   const {t} = useTranslation();
-  const {database, user} = useAccount();
+  const {database, user, needsSignIn} = useAccount();
   const controller = useAccountController();
   const requestConfirmation = useConfirmation();
   const {runSave} = useSaveAction();
@@ -25,7 +25,9 @@ export function useSignOut(): () => Promise<void> {
           }
         : {
             title: t('signOut.title'),
-            message: t('signOut.message', {email: user.email}),
+            message: needsSignIn
+              ? t('signOut.keptMessage', {email: user.email})
+              : t('signOut.message', {email: user.email}),
             confirmLabel: t('settings.signOut'),
           },
     );

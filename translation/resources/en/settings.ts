@@ -85,6 +85,8 @@ export const signOut = {
   title: 'Sign out?',
   message:
     'Your journal is backed up and will be removed from this phone. Sign in as {{email}} to get it back.',
+  keptMessage:
+    'Your journal stays on this phone, and opens the next time you sign in here as {{email}}.',
   unsentTitle_one: '{{count, number}} change isn’t backed up yet',
   unsentTitle_other: '{{count, number}} changes aren’t backed up yet',
   unsentMessage_one:
