@@ -16,6 +16,7 @@ import {
   type WindUnit,
 } from '../../models/units';
 
+const NO_BREAK_SPACE = '\u00a0';
 const KM_PER_MILE = 1.609344;
 
 const DATE_STYLES = {
@@ -182,9 +183,10 @@ export function createFormatter({
       if (durationMin < 60) {
         return minutes.text;
       }
-      return durationMin % 60 === 0
-        ? hours.text
-        : `${hours.text} ${minutes.text}`;
+      // A duration wraps as a whole.
+      return (
+        durationMin % 60 === 0 ? hours.text : `${hours.text} ${minutes.text}`
+      ).replaceAll(' ', NO_BREAK_SPACE);
     },
 
     formatTime({startAt, utcOffsetMin}) {

@@ -20,8 +20,8 @@ export function SurfboardIcon({size = 24, color}: IconProps): ReactElement {
       strokeWidth={2}
       strokeLinecap="round"
       strokeLinejoin="round">
-      <Path d="M21 3C13.5 3.5 6 9.5 3.5 17.5l3 3C14.5 18 20.5 10.5 21 3Z" />
-      <Path d="M16 8 5 19" />
+      <Path d="M21.5 2.5C14.5 3.5 6.5 10.5 2.5 18.5l3 3C13.5 17.5 20.5 9.5 21.5 2.5Z" />
+      <Path d="m9 11 4 4" />
     </Svg>
   );
 }

@@ -5,7 +5,9 @@ import {showToast} from './ToastHost';
 
 export interface SaveAction {
   isSaving: boolean;
-  /** Ignores a call while another is running, and reports a rejection in a toast. */
+  /** Runs `write` and reports a rejection in a toast. */
+  runWrite: (write: () => Promise<unknown>) => Promise<void>;
+  /** `runWrite` for a submit button: a call is ignored while another is running. */
   runSave: (save: () => Promise<unknown>) => Promise<void>;
 }
 
@@ -15,21 +17,24 @@ export function useSaveAction(): SaveAction {
   // State alone would let a second tap through before the next render.
   const isRunning = useRef(false);
 
+  async function runWrite(write: () => Promise<unknown>): Promise<void> {
+    try {
+      await write();
+    } catch (error) {
+      console.warn('write rejected', error);
+      showToast(t('common.saveFailed'), 'error');
+    }
+  }
+
   async function runSave(save: () => Promise<unknown>): Promise<void> {
     if (isRunning.current) {
       return;
     }
     isRunning.current = true;
     setIsSaving(true);
-    try {
-      await save();
-    } catch (error) {
-      console.warn('save action rejected', error);
-      showToast(t('common.saveFailed'), 'error');
-    } finally {
-      isRunning.current = false;
-      setIsSaving(false);
-    }
+    await runWrite(save);
+    isRunning.current = false;
+    setIsSaving(false);
   }
-  return {isSaving, runSave};
+  return {isSaving, runWrite, runSave};
 }

@@ -21,7 +21,7 @@ export function SessionCardCover({
     <View>
       <MediaThumbnail
         media={media}
-        uploadBadgeSide="left"
+
         style={styles.thumbnail}
       />
       {mediaCount > 1 && (

@@ -1,6 +1,7 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useMemo, useRef, type ReactElement} from 'react';
+import {hashKey} from '@tanstack/react-query';
+import {useEffect, useMemo, useRef, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -66,6 +67,10 @@ export function SessionList({
     read: (database, cursor) => listSessions(database, filter, cursor),
   });
   const rows = useMemo(() => buildRows(items ?? []), [items]);
+  const filterKey = hashKey([filter]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filterKey]);
   const isSingleDay = filter.date !== undefined;
 
   function renderRow({item: {item, monthStart}}: {item: Row}): ReactElement {

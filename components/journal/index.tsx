@@ -16,7 +16,10 @@ import {IconButton} from '../generic/IconButton';
 import {Screen} from '../generic/Screen';
 import {TabHeader} from '../generic/TabHeader';
 import {useDatabaseQuery} from '../generic/useDatabaseQuery';
+import {AccountNotices} from '../settings/AccountNotices';
 import {DraftNotice} from './DraftNotice';
+import {JournalSummary} from './JournalSummary';
+import {OnThisDay} from './OnThisDay';
 import {SessionList} from './SessionList';
 
 const ALL_SESSIONS = {};
@@ -43,7 +46,10 @@ function JournalHeader({isEmpty}: {isEmpty: boolean}): ReactElement {
         )}
       </TabHeader>
       <View style={styles.headerContent}>
+        {!isEmpty && <JournalSummary />}
+        <AccountNotices />
         <DraftNotice />
+        {!isEmpty && <OnThisDay />}
       </View>
     </>
   );

@@ -22,7 +22,7 @@ export function SessionFacts({detail}: {detail: SessionDetail}): ReactElement {
   const {t} = useTranslation();
   const {database} = useAccount();
   const {formatDay, formatTime, formatDuration} = useFormatter();
-  const {runSave} = useSaveAction();
+  const {runWrite} = useSaveAction();
   const {session, spot, board, conditions, number} = detail;
   const lookupStatus = useStoredLookupStatus(session);
 
@@ -61,9 +61,9 @@ export function SessionFacts({detail}: {detail: SessionDetail}): ReactElement {
         startTime={session}
         lookupStatus={lookupStatus}
         detail={{durationMin: session.durationMin}}
-        onRefresh={() => runSave(() => requestCapture(database, session.id))}
+        onRefresh={() => runWrite(() => requestCapture(database, session.id))}
         onChange={changes =>
-          runSave(() => updateSession(database, session, changes))
+          runWrite(() => updateSession(database, session, changes))
         }
       />
       {session.notes !== '' && (

@@ -168,7 +168,7 @@ isolatedTest(
     await saveSession(page);
 
     await expect(getConditionsPanel(page, 'complete')).toContainText(
-      'a sample, not a real forecast',
+      'not a real forecast',
       ACCEPTANCE_TIMEOUT,
     );
   },

@@ -65,9 +65,9 @@ test('offers nearby spots as chips when the phone is at none', async ({
   surfer: _surfer,
 }) => {
   await openLogSession(page);
-  await getButton(page, 'Cowells').click();
+  await getButton(page, "Cowell's").click();
 
-  await expect(page.getByTestId('spot-field')).toContainText('Cowells');
+  await expect(page.getByTestId('spot-field')).toContainText("Cowell's");
 });
 
 test('acceptance 4: a wave height of 75 blocks Save and keeps the form', async ({

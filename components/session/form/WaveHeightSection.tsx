@@ -73,7 +73,7 @@ export function WaveHeightSection(): ReactElement {
             ref={field.ref}
             aria-label={t('session.waveHeight')}
             inputMode="decimal"
-            placeholder="–"
+            placeholder="?"
             placeholderTextColor={theme.textMuted}
             cursorColor={theme.accent}
             keyboardAppearance={theme.isDark ? 'dark' : 'light'}

@@ -33,7 +33,7 @@ export function useConditionsPreview(
 ): ConditionsPreview {
   const {api, database} = useAccount();
   const isOnline = useIsOnline();
-  const {runSave} = useSaveAction();
+  const {runWrite} = useSaveAction();
   const {startAt} = values;
   const session = useSession(sessionId)?.session;
   const storedSession =
@@ -70,7 +70,7 @@ export function useConditionsPreview(
 
   function refreshConditions(): void {
     if (storedSession) {
-      runSave(() => requestCapture(database, sessionId));
+      runWrite(() => requestCapture(database, sessionId));
     } else {
       setIsRequested(true);
       preview.refetch();

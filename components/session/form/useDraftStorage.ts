@@ -1,5 +1,4 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {
   getSessionDraftKey,
@@ -8,7 +7,7 @@ import {
 } from '../../../models/sessionDraft';
 import {deleteDraft, saveDraft} from '../../../services/database/drafts';
 import {useAccount} from '../../generic/AccountContext';
-import {showToast} from '../../generic/ToastHost';
+import {useSaveAction} from '../../generic/useSaveAction';
 
 /**
  * Stores `draft` on each change, so that the form survives the app being killed. Returns a
@@ -19,21 +18,16 @@ export function useDraftStorage(
   draft: SessionDraft,
   hasChanges: boolean,
 ): () => Promise<void> {
-  const {t} = useTranslation();
+  const {runWrite} = useSaveAction();
   const {database, media} = useAccount();
   const key = getSessionDraftKey(target);
   const isClosed = useRef(false);
 
-  const storeDraft = useEffectEvent(async () => {
-    try {
-      await (hasChanges
-        ? saveDraft(database, key, draft)
-        : deleteDraft(database, key));
-    } catch (error) {
-      console.warn('storing the session draft failed', error);
-      showToast(t('common.saveFailed'), 'error');
-    }
-  });
+  const storeDraft = useEffectEvent(() =>
+    runWrite(() =>
+      hasChanges ? saveDraft(database, key, draft) : deleteDraft(database, key),
+    ),
+  );
 
   useEffect(() => {
     if (!isClosed.current) {

@@ -72,7 +72,7 @@ export const conditions = {
   trend: 'Trend',
   trends: {rising: 'Rising', falling: 'Falling', slack: 'Slack'},
   nextTide: 'Next tide',
-  nextTideTime: 'Time of the next tide',
+  nextTideTime: 'Time',
   tideTypes: {H: 'High', L: 'Low'},
   tideChart: 'Tide chart',
   belowDatum: 'Below chart datum',
@@ -99,8 +99,8 @@ export const conditions = {
   tideSource:
     'Tide predicted for {{station}}, {{distance}} away, above {{datum}}.',
   forecastSource: 'Wind and swell from the {{model}} model.',
-  sampleForecast: 'Wind and swell are a sample, not a real forecast',
-  sample: 'Sample',
+  sampleForecast: 'Sample wind and swell, not a real forecast',
+  sample: 'Sample forecast',
 };
 
 export const spotPicker = {
