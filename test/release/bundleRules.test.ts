@@ -22,6 +22,7 @@ it.each([
   '/test/fakes/index.ts',
   '/models/units.test.ts',
   '/node_modules/@sentry/core/index.js',
+  '/node_modules/expo-observe/index.js',
   '/node_modules/@segment/analytics-react-native/index.js',
 ])('rejects the module %s', path => {
   const modulePaths = [...BUNDLE.modulePaths, path];
@@ -42,4 +43,9 @@ it('rejects a source map whose paths the rules would not match', () => {
   expect(findViolations({...BUNDLE, modulePaths})).toEqual([
     'has a source map that does not list /App.tsx',
   ]);
+});
+
+it('accepts the interface that expo-image imports, which is inert without expo-observe', () => {
+  const modulePaths = ['/App.tsx', '/node_modules/expo-observe-interface/a.js'];
+  expect(findViolations({...BUNDLE, modulePaths})).toEqual([]);
 });

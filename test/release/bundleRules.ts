@@ -10,7 +10,7 @@ export const MAX_BYTECODE_SIZE = 8_000_000;
 
 const TOOLING_MODULE = /^\/?(dev|test|benchmarks|scripts)\/|\.test\.tsx?$/;
 const TRACKER_MODULE =
-  /node_modules\/(@[^/]+\/)?[^/]*(admob|amplitude|analytics|appsflyer|bugsnag|crashlytics|datadog|expo-insights|expo-observe|expo-updates|fbsdk|firebase|mixpanel|mobile-ads|onesignal|posthog|sentry)/;
+  /node_modules\/(@[^/]+\/)?[^/]*(admob|amplitude|analytics|appsflyer|bugsnag|crashlytics|datadog|expo-insights|expo-observe\/|expo-updates|fbsdk|firebase|mixpanel|mobile-ads|onesignal|posthog|sentry)/;
 const TRACKER_HOSTS = [
   'amplitude.com',
   'app-measurement.com',
