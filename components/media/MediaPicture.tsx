@@ -7,14 +7,13 @@ import Play from 'lucide-react-native/icons/play';
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
-import type {Attachment} from '../../models/mediaDraft';
 import {seaPalettes} from '../../stylesheets/seaPalettes';
 import {createThemedStyles, useTheme} from '../../stylesheets/ThemeContext';
 import {overlayColors} from '../../stylesheets/themes';
 import {useDeviceServices} from '../generic/DeviceServicesContext';
 import {formatVideoDuration} from './formatVideoDuration';
 import {MediaBadge} from './MediaBadge';
-import {useMediaFile} from './useMediaFile';
+import {useMediaFile, type DisplayedMedia} from './useMediaFile';
 
 const PLACEHOLDER_ICON_SIZE = 26;
 const PLACEHOLDER_ICONS = {
@@ -25,7 +24,7 @@ const PLACEHOLDER_ICONS = {
 };
 
 interface MediaPictureProps {
-  item: Attachment;
+  item: DisplayedMedia;
   hasDuration?: boolean;
   style?: StyleProp<ViewStyle>;
 }

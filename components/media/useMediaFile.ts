@@ -8,6 +8,9 @@ import {useAccount} from '../generic/AccountContext';
 import {useDeviceServices} from '../generic/DeviceServicesContext';
 import {useIsOnline} from '../generic/useIsOnline';
 
+/** An item of an unsaved form has no `uploadState`. */
+export type DisplayedMedia = Attachment & {uploadState?: UploadState};
+
 export interface MediaFile {
   /** Null unless `status` is 'ready'. */
   uri: string | null;
@@ -19,7 +22,7 @@ export interface MediaFile {
 
 /** Returns the item's local file, and downloads it first if this device lacks it. */
 export function useMediaFile(
-  item: Attachment & {uploadState?: UploadState},
+  item: DisplayedMedia,
   variant: FileVariant,
   isDownloadEnabled = true,
 ): MediaFile {

@@ -6,6 +6,6 @@ import {useSaveAction} from '../generic/useSaveAction';
 
 export function useRetryUpload(media: Media): () => void {
   const {database} = useAccount();
-  const {runSave} = useSaveAction();
-  return () => runSave(() => retryUpload(database, getOriginalId(media)));
+  const {runWrite} = useSaveAction();
+  return () => runWrite(() => retryUpload(database, getOriginalId(media)));
 }
