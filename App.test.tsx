@@ -1,0 +1,66 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+
+import App from './App';
+import {createCredentials, saveCredentials} from './services/account/storage';
+import {createFakeDeviceServices} from './test/fakes';
+
+const USER = {
+  id: '0b9d2c1e-6f0a-4f55-9d53-3c1f8a7e2b10',
+  email: 'surfer@example.com',
+  isEmailConfirmed: true,
+  hasPassword: true,
+  createdAt: '2026-01-01T00:00:00Z',
+  themeId: 'dawn',
+  heightUnit: 'ft',
+  windUnit: 'kn',
+} as const;
+
+let deviceServices: ReturnType<typeof createFakeDeviceServices>;
+
+beforeEach(async () => {
+  deviceServices = createFakeDeviceServices({isOnline: false});
+  await saveCredentials(
+    deviceServices.secureStorage,
+    createCredentials({accessToken: 'token', user: USER}),
+  );
+});
+
+afterEach(() => {
+  deviceServices.controls.dispose();
+  jest.restoreAllMocks();
+});
+
+it('opens the journal without a connection', async () => {
+  await render(<App deviceServices={deviceServices} />);
+
+  expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+});
+
+it('recovers from a database that fails to open', async () => {
+  jest
+    .spyOn(deviceServices.database, 'open')
+    .mockRejectedValueOnce(new Error('disk is full'));
+  await render(<App deviceServices={deviceServices} />);
+
+  await screen.findByText('Your journal didn’t open');
+  await fireEvent.press(screen.getByText('Try again'));
+
+  expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+});
+
+it('recovers from a screen that throws', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const uses24HourClock = jest
+    .spyOn(deviceServices.localization, 'uses24HourClock')
+    .mockImplementation(() => {
+      throw new Error('render failed');
+    });
+  await render(<App deviceServices={deviceServices} />);
+  await fireEvent.press(await screen.findByText('Log a session'));
+
+  await screen.findByText('That was a wipeout');
+  uses24HourClock.mockRestore();
+  await fireEvent.press(screen.getByText('Try again'));
+
+  expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,64 @@
+import {createTranslator} from '../../translation';
+import {createFormatter, type FormatterOptions} from './formatter';
+
+function createTestFormatter(options: Partial<FormatterOptions> = {}) {
+  return createFormatter({
+    t: createTranslator(['en-US']).t,
+    locale: 'en-US',
+    heightUnit: 'ft',
+    windUnit: 'kn',
+    uses24HourClock: true,
+    usesMetricSystem: false,
+    ...options,
+  });
+}
+
+const ULUWATU_DAWN = {startAt: '2026-06-30T22:30:00.000Z', utcOffsetMin: 480};
+
+afterEach(() => jest.useRealTimers());
+
+it('shows a stored height in meters', () => {
+  expect(createTestFormatter({heightUnit: 'm'}).formatHeight(4.921).text).toBe(
+    '1.5 m',
+  );
+});
+
+it('shows a stored speed in miles per hour', () => {
+  expect(createTestFormatter({windUnit: 'mph'}).formatSpeed(20).text).toBe(
+    '23 mph',
+  );
+});
+
+it('shows a height that rounds to zero without a sign', () => {
+  expect(createTestFormatter().formatHeight(-0.04).text).toBe('0 ft');
+});
+
+it('uses the decimal comma of the locale', () => {
+  expect(createTestFormatter({locale: 'de-DE'}).formatInputNumber(1234.5)).toBe(
+    '1234,5',
+  );
+});
+
+it('shows the clock reading at the spot', () => {
+  expect(createTestFormatter().formatTime(ULUWATU_DAWN)).toBe('06:30');
+});
+
+it('calls a session Today by the date at its spot', () => {
+  jest.useFakeTimers({now: new Date('2026-07-01T12:00:00Z')});
+  expect(createTestFormatter().formatDay(ULUWATU_DAWN)).toBe('Today');
+});
+
+it('adds the year to a session of another year', () => {
+  jest.useFakeTimers({now: new Date('2027-01-10T12:00:00Z')});
+  expect(createTestFormatter().formatDay(ULUWATU_DAWN)).toBe('Jul 1, 2026');
+});
+
+it.each([
+  [45, '45 min'],
+  [120, '2 h'],
+  [105, '1 h 45 min'],
+])('shows %i minutes as %s', (durationMin, expected) => {
+  expect(
+    createTestFormatter().formatDuration(durationMin).replace(/\s/g, ' '),
+  ).toBe(expected);
+});
