@@ -64,7 +64,8 @@ export function createMediaService(context: MediaContext): MediaService {
     if (changed.has('obsoleteFile')) {
       cleanupTask.request();
     }
-    if (changed.has('media') || changed.has('outbox')) {
+    // A push can have sent the session that an upload waits for.
+    if (changed.has('media') || changed.has('syncProgress')) {
       uploadQueue.request();
     }
   });

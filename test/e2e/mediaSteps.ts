@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {mkdirSync, readdirSync, readFileSync} from 'node:fs';
+import {createReadStream, mkdirSync, readdirSync} from 'node:fs';
 import path from 'node:path';
 import type {Locator, Page} from '@playwright/test';
 
@@ -35,7 +35,7 @@ export async function postMedia(
   fields: {sessionId: string} & Record<string, string>,
 ): Promise<string> {
   const id = randomUUID();
-  const file = new File([readFileSync(filePath)], path.basename(filePath));
+  const file = createReadStream(filePath);
   await account.api.postForm('/media', {id, ...fields, file});
   return id;
 }
