@@ -7,3 +7,6 @@ export * from './browse';
 export * from './media';
 export * from './onboarding';
 export * from './settings';
+export * from './editor';
+export * from './share';
+export * from './transfer';
