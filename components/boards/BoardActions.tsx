@@ -11,6 +11,7 @@ import {
   getBoard,
   setBoardRetired,
 } from '../../services/database/boards';
+import {InUseError} from '../../services/database/errors';
 import {useAccount} from '../generic/AccountContext';
 import {useConfirmation} from '../generic/ConfirmationProvider';
 import {ListRow} from '../generic/ListRow';
@@ -63,10 +64,19 @@ export function BoardActions({
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) {
+    if (!isConfirmed) {
+      return;
+    }
+    try {
       await deleteBoard(database, board.id);
       showToast(t('boards.deletedToast'));
       onDeleted();
+    } catch (error) {
+      if (!(error instanceof InUseError)) {
+        throw error;
+      }
+      // Another device's session arrived while the confirmation was open.
+      await offerRetirement(error.sessionCount);
     }
   }
 

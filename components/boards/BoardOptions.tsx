@@ -35,7 +35,7 @@ export function BoardOptions({
             aria-checked={id === selectedId}
             onPress={() => onSelect(id)}>
             <ListRow
-              leading={board && <BoardThumbnail type={board.type} />}
+              leading={<BoardThumbnail type={board?.type ?? null} />}
               title={board?.name ?? t('boards.none')}
               subtitle={board ? describeBoard(t, board) : undefined}
               trailing={

@@ -1,18 +1,25 @@
+import Ban from 'lucide-react-native/icons/ban';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {BoardType} from '../../models/board';
-import {createThemedStyles} from '../../stylesheets/ThemeContext';
-import {radius} from '../../stylesheets/tokens';
+import {createThemedStyles, useTheme} from '../../stylesheets/ThemeContext';
+import {radius, sizes} from '../../stylesheets/tokens';
 import {BoardSilhouette} from './BoardSilhouette';
 
-export function BoardThumbnail({type}: {type: BoardType}): ReactElement {
+/** A null `type` stands for no board. */
+export function BoardThumbnail({type}: {type: BoardType | null}): ReactElement {
+  const theme = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.tile}>
-      <View style={styles.diagonal}>
-        <BoardSilhouette type={type} />
-      </View>
+      {type === null ? (
+        <Ban size={sizes.icon} color={theme.textMuted} />
+      ) : (
+        <View style={styles.diagonal}>
+          <BoardSilhouette type={type} />
+        </View>
+      )}
     </View>
   );
 }

@@ -38,14 +38,14 @@ export function AccountNotices(): ReactElement | null {
     return (
       <Notice
         icon={Mail}
-        title={t('confirmEmail.title')}
+        title={t('account.unconfirmedTitle')}
         message={t('account.unconfirmedMessage', {email: user.email})}>
         <TextButton
           label={t('account.enterCode')}
           onPress={() => navigation.navigate('ConfirmEmail')}
         />
         <TextButton
-          label={t('confirmEmail.correct')}
+          label={t('account.fixAddress')}
           color="textMuted"
           onPress={() =>
             navigation.navigate('ConfirmEmail', {isCorrecting: true})

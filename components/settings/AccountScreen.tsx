@@ -20,6 +20,7 @@ import {StackHeader} from '../generic/StackHeader';
 import {TextButton} from '../generic/TextButton';
 import {useDatabaseQuery} from '../generic/useDatabaseQuery';
 import type {ScreenProps} from '../routes';
+import {AccountBanner} from './AccountBanner';
 import {RejectedWriteCard} from './RejectedWriteCard';
 import {SyncNotice} from './SyncNotice';
 import {useSyncStatus} from './useSyncStatus';
@@ -43,6 +44,7 @@ export function AccountScreen({
     <Screen hasGradient>
       <StackHeader title={t('account.title')} />
       <ScrollContent>
+        <AccountBanner user={user} />
         <SectionLabel text={t('account.backup')} style={styles.section} />
         <SyncNotice
           action={
@@ -75,13 +77,13 @@ export function AccountScreen({
           {user.isEmailConfirmed ? (
             <ListRow
               icon={MailCheck}
-              title={user.email}
+              title={t('welcome.email')}
               subtitle={t('account.confirmed')}
             />
           ) : (
             <ListRow
               icon={Mail}
-              title={user.email}
+              title={t('welcome.email')}
               subtitle={t('account.unconfirmed')}
               onPress={() => navigation.navigate('ConfirmEmail')}
             />

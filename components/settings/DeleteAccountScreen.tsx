@@ -7,7 +7,6 @@ import {useTranslation} from 'react-i18next';
 
 import {useAccount, useAccountController} from '../generic/AccountContext';
 import {Button} from '../generic/Button';
-import {InlineError} from '../generic/InlineError';
 import {ListRow} from '../generic/ListRow';
 import {RowGroup} from '../generic/RowGroup';
 import {Screen} from '../generic/Screen';
@@ -38,8 +37,15 @@ export function DeleteAccountScreen({
       <ScrollContent
         footer={
           <>
-            <InlineError
-              message={
+            <TextField
+              label={t('deleteAccount.prompt', {word: CONFIRMATION_WORD})}
+              value={typedText}
+              onChangeText={setTypedText}
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+              enterKeyHint="done"
+              error={
                 isOnline ? request.errorMessage : t('deleteAccount.offline')
               }
             />
@@ -68,15 +74,6 @@ export function DeleteAccountScreen({
           <ListRow icon={Images} title={t('deleteAccount.media')} />
           <ListRow icon={Smartphone} title={t('deleteAccount.devices')} />
         </RowGroup>
-        <TextField
-          label={t('deleteAccount.prompt', {word: CONFIRMATION_WORD})}
-          value={typedText}
-          onChangeText={setTypedText}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
       </ScrollContent>
     </Screen>
   );

@@ -23,7 +23,7 @@ import {RowGroup} from '../generic/RowGroup';
 import {Screen} from '../generic/Screen';
 import {ScrollContent} from '../generic/ScrollContent';
 import {TabHeader} from '../generic/TabHeader';
-import {showToast} from '../generic/ToastHost';
+import {useSaveAction} from '../generic/useSaveAction';
 import {useCustomSpots} from '../spots/useCustomSpots';
 import {describeSyncStatus} from './describeSyncStatus';
 import {ThemePicker} from './ThemePicker';
@@ -55,14 +55,12 @@ export function SettingsScreen(): ReactElement {
   const preferences = usePreferences();
   const boards = useBoards();
   const spots = useCustomSpots();
+  const {runWrite} = useSaveAction();
   const signOut = useSignOut();
 
   function changePreferences(changes: Partial<Preferences>): void {
     haptics.playSelection();
-    controller.setPreferences(changes).catch(error => {
-      console.warn('setPreferences rejected', error);
-      showToast(t('common.saveFailed'), 'error');
-    });
+    runWrite(() => controller.setPreferences(changes));
   }
 
   return (

@@ -4,6 +4,7 @@ import {countUnsentChanges} from '../../services/sync/status';
 import {useAccount, useAccountController} from '../generic/AccountContext';
 import {useConfirmation} from '../generic/ConfirmationProvider';
 import {useSaveAction} from '../generic/useSaveAction';
+import {dismissPasswordOffer} from '../onboarding/passwordOffer';
 
 /** Returns a function that asks first, with the count of the unsent changes. */
 export function useSignOut(): () => Promise<void> {
@@ -32,6 +33,7 @@ export function useSignOut(): () => Promise<void> {
           },
     );
     if (isConfirmed) {
+      dismissPasswordOffer();
       await controller.signOut();
     }
   }

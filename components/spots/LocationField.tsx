@@ -1,28 +1,22 @@
-import Pointer from 'lucide-react-native/icons/pointer';
+import {useMutation} from '@tanstack/react-query';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Pointer from 'lucide-react-native/icons/pointer';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AccessibilityInfo,
-  ActivityIndicator,
-  StyleSheet,
-  View,
-} from 'react-native';
-import {useMutation} from '@tanstack/react-query';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 
 import type {Coordinates} from '../../models/geo';
 import {listRecentSpots} from '../../services/database/spots';
-import {useTheme} from '../../stylesheets/ThemeContext';
 import {spacing} from '../../stylesheets/tokens';
+import {Chip} from '../generic/Chip';
+import {ChipGroup} from '../generic/ChipGroup';
 import {useDeviceServices} from '../generic/DeviceServicesContext';
 import {IconText} from '../generic/IconText';
 import {InlineError} from '../generic/InlineError';
-import {ListRow} from '../generic/ListRow';
 import {Notice} from '../generic/Notice';
-import {RowGroup} from '../generic/RowGroup';
 import {SectionLabel} from '../generic/SectionLabel';
 import {TextButton} from '../generic/TextButton';
 import {useDatabaseQuery} from '../generic/useDatabaseQuery';
@@ -44,7 +38,6 @@ export function LocationField({
   onChange,
 }: LocationFieldProps): ReactElement {
   const {t} = useTranslation();
-  const theme = useTheme();
   const formatter = useFormatter();
   const deviceServices = useDeviceServices();
   const {status, position} = usePosition();
@@ -53,6 +46,9 @@ export function LocationField({
     entities: [],
     read: database => listRecentSpots(database, 1),
   })?.at(0);
+  const locating = useMutation({
+    mutationFn: () => requestPosition(deviceServices),
+  });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // Fixed by the first touch or pin, so that a late GPS fix does not move the map.
   const [chosenCenter, setChosenCenter] = useState<
@@ -62,6 +58,8 @@ export function LocationField({
     chosenCenter === undefined ? (position ?? lastSpot ?? null) : chosenCenter;
 
   function placePin(coordinates: Coordinates): void {
+    // A pending GPS request must not move this pin later.
+    locating.reset();
     onChange(coordinates);
     deviceServices.haptics.playSelection();
     AccessibilityInfo.announceForAccessibility(
@@ -76,15 +74,36 @@ export function LocationField({
     setChosenCenter(coordinates);
   }
 
-  const locating = useMutation({
-    mutationFn: () => requestPosition(deviceServices),
-    onSuccess: result => result.position && showPin(result.position),
-  });
+  function placePinAtPhone(): void {
+    locating.mutate(undefined, {
+      onSuccess: result => result.position && showPin(result.position),
+    });
+  }
+
   const hasNoFix = locating.isError || locating.data?.position === null;
 
   return (
     <View style={styles.field}>
       <SectionLabel text={t('customSpots.location')} />
+      <ChipGroup>
+        {status !== 'denied' && (
+          <Chip
+            icon={LocateFixed}
+            label={
+              locating.isPending
+                ? t('customSpots.locating')
+                : t('customSpots.useLocation')
+            }
+            onPress={placePinAtPhone}
+          />
+        )}
+        <Chip
+          icon={Keyboard}
+          label={t('customSpots.enterCoordinates')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ChipGroup>
+      <InlineError message={hasNoFix ? t('customSpots.noFix') : null} />
       <PlacementMap
         pin={value}
         center={center}
@@ -107,27 +126,7 @@ export function LocationField({
         text={value ? t('customSpots.moveHint') : t('customSpots.placeHint')}
         style={styles.hint}
       />
-      <RowGroup>
-        {status !== 'denied' && (
-          <ListRow
-            icon={LocateFixed}
-            title={t('customSpots.useLocation')}
-            hasChevron={false}
-            trailing={
-              locating.isPending && (
-                <ActivityIndicator color={theme.textMuted} />
-              )
-            }
-            onPress={() => locating.mutate()}
-          />
-        )}
-        <ListRow
-          icon={Keyboard}
-          title={t('customSpots.enterCoordinates')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </RowGroup>
-      {status === 'denied' ? (
+      {status === 'denied' && (
         <Notice
           icon={LocateOff}
           title={t('customSpots.locationDeniedTitle')}
@@ -137,8 +136,6 @@ export function LocationField({
             onPress={() => deviceServices.permissions.openSettings()}
           />
         </Notice>
-      ) : (
-        <InlineError message={hasNoFix ? t('customSpots.noFix') : null} />
       )}
       <CoordinatesSheet
         isOpen={isSheetOpen}

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Spot} from '../../models/spot';
 import {deleteSpot} from '../../services/database/customSpots';
+import {InUseError} from '../../services/database/errors';
 import {useAccount} from '../generic/AccountContext';
 import {useConfirmation} from '../generic/ConfirmationProvider';
 import {ListRow} from '../generic/ListRow';
@@ -35,10 +36,10 @@ export function SpotActions({spot, onDeleted}: SpotActionsProps): ReactElement {
     });
   }
 
-  async function explainBlockedDeletion(): Promise<void> {
+  async function explainBlockedDeletion(sessionCount: number): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('customSpots.inUseTitle'),
-      message: t('customSpots.inUseMessage', {count}),
+      message: t('customSpots.inUseMessage', {count: sessionCount}),
       confirmLabel: t('customSpots.showSessions'),
     });
     if (isConfirmed) {
@@ -53,10 +54,19 @@ export function SpotActions({spot, onDeleted}: SpotActionsProps): ReactElement {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) {
+    if (!isConfirmed) {
+      return;
+    }
+    try {
       await deleteSpot(database, spot.id);
       showToast(t('customSpots.deletedToast'));
       onDeleted();
+    } catch (error) {
+      if (!(error instanceof InUseError)) {
+        throw error;
+      }
+      // Another device's session arrived while the confirmation was open.
+      await explainBlockedDeletion(error.sessionCount);
     }
   }
 
@@ -75,7 +85,9 @@ export function SpotActions({spot, onDeleted}: SpotActionsProps): ReactElement {
         color="danger"
         hasChevron={false}
         onPress={() =>
-          runSave(count > 0 ? explainBlockedDeletion : requestDeletion)
+          runSave(() =>
+            count > 0 ? explainBlockedDeletion(count) : requestDeletion(),
+          )
         }
       />
     </RowGroup>

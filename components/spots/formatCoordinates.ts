@@ -1,5 +1,6 @@
-import type {Coordinates} from '../../models/geo';
 import type {TFunction} from 'i18next';
+
+import type {Coordinates} from '../../models/geo';
 import type {Formatter} from '../generic/formatter';
 
 const DECIMAL_COUNT = 4;
@@ -12,5 +13,5 @@ export function formatCoordinates(
 ): string {
   const latText = formatNumber(Math.abs(lat), DECIMAL_COUNT);
   const lonText = formatNumber(Math.abs(lon), DECIMAL_COUNT);
-  return `${latText}° ${t(lat < 0 ? 'compass.S' : 'compass.N')} · ${lonText}° ${t(lon < 0 ? 'compass.W' : 'compass.E')}`;
+  return `${latText}°\u00a0${t(lat < 0 ? 'compass.S' : 'compass.N')} · ${lonText}°\u00a0${t(lon < 0 ? 'compass.W' : 'compass.E')}`;
 }

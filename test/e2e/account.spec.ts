@@ -13,12 +13,7 @@ import {
   submitCredentials,
 } from './accountSteps';
 import {expect, test, type Device, type TestAccount} from './harness';
-import {
-  fillMinimalSession,
-  getButton,
-  getVisibleText,
-  saveSession,
-} from './sessionSteps';
+import {fillMinimalSession, getButton, saveSession} from './sessionSteps';
 
 async function logOfflineSessions(
   device: Device,
@@ -49,6 +44,25 @@ async function expectServerSessionCount(
 async function submitAccountDeletion(page: Page): Promise<void> {
   await getField(page, 'Type DELETE to confirm').fill('DELETE');
   await getButton(page, 'Delete my account').click();
+}
+
+/** Searches the browser's file system, which holds the SQLite files. */
+function isTextStored(page: Page, text: string): Promise<boolean> {
+  return page.evaluate(async searchText => {
+    const handles: (FileSystemDirectoryHandle | FileSystemFileHandle)[] = [
+      await navigator.storage.getDirectory(),
+    ];
+    for (const handle of handles) {
+      if (handle.kind === 'directory') {
+        for await (const child of handle.values()) {
+          handles.push(child);
+        }
+      } else if ((await (await handle.getFile()).text()).includes(searchText)) {
+        return true;
+      }
+    }
+    return false;
+  }, text);
 }
 
 test('a new phone shows its first download until the journal is there', async ({
@@ -196,10 +210,11 @@ test('deleting the account erases it on the server and on another device', async
   surfer,
   addDevice,
 }) => {
-  await postSession(surfer);
+  const notes = 'Only two of us out';
+  await postSession(surfer, {notes});
   const tablet = await addDevice();
   await tablet.launchAppAs(surfer);
-  await expectText(tablet.page, 'Steamer Lane');
+  await expect.poll(() => isTextStored(tablet.page, notes)).toBe(true);
 
   await openSettingsRow(page, 'Delete account');
   await submitAccountDeletion(page);
@@ -209,7 +224,6 @@ test('deleting the account erases it on the server and on another device', async
   await expect(surfer.api.get('/sessions')).rejects.toMatchObject({
     status: 410,
   });
-  await submitCredentials(tablet.page, surfer, 'Create account');
-  await expectText(tablet.page, 'No sessions yet');
-  await expect(getVisibleText(tablet.page, 'Steamer Lane')).toBeHidden();
+  await expect.poll(() => isTextStored(page, notes)).toBe(false);
+  await expect.poll(() => isTextStored(tablet.page, notes)).toBe(false);
 });

@@ -134,7 +134,7 @@ test('an unused spot is deleted', async ({page, surfer}) => {
   await getButton(page, 'Delete spot').click();
   await confirmPrompt(page, 'Delete');
 
-  await expectText(page, 'No spots of your own yet');
+  await expectText(page, 'No custom spots yet');
 });
 
 test('a spot with a session cannot be deleted', async ({

@@ -11,7 +11,7 @@ import {getButton, getVisibleText} from './sessionSteps';
 
 const BLACK = 'rgb(0, 0, 0)';
 
-/** Returns the nearest opaque background behind the tab's title. */
+/** Returns the nearest opaque background behind a heading. */
 function getBackgroundColor(page: Page, title: string): Promise<string> {
   return page.getByRole('heading', {name: title}).evaluate(heading => {
     let element: Element = heading;
@@ -36,6 +36,8 @@ test('acceptance check 11: the black theme applies at once and after a restart',
 
   await choosePreference(page, 'Black');
   await expect.poll(() => getBackgroundColor(page, 'Settings')).toBe(BLACK);
+  await openSettingsRow(page, 'Boards');
+  expect(await getBackgroundColor(page, 'No boards yet')).toBe(BLACK);
   await device.launchApp();
 
   expect(await getBackgroundColor(page, 'Journal')).toBe(BLACK);

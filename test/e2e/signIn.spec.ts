@@ -164,7 +164,7 @@ test('a mistyped address is corrected and then confirmed', async ({
 }) => {
   const {email} = createCredentials();
 
-  await getButton(page, 'Correct the address').click();
+  await getButton(page, 'Fix address').click();
   await getField(page, 'E-mail').fill(email);
   await getButton(page, 'Send a code').click();
   await getField(page, 'Code').fill(

@@ -9,7 +9,7 @@ export const customSpots = {
   new: 'New spot',
   edit: 'Edit spot',
   save: 'Save spot',
-  emptyTitle: 'No spots of your own yet',
+  emptyTitle: 'No custom spots yet',
   emptyMessage:
     'Pin the breaks that aren’t on our list. Only you can see them.',
   notSurfed: 'Not surfed yet',
@@ -27,6 +27,7 @@ export const customSpots = {
   moveHint: 'Touch and hold the map to move the pin',
   placed: 'Pin placed at {{coordinates}}',
   useLocation: 'Use my location',
+  locating: 'Finding you…',
   enterCoordinates: 'Enter coordinates',
   coordinatesHint: 'Use decimal degrees, with a minus for south and west.',
   lat: 'Latitude',

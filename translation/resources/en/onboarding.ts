@@ -26,7 +26,7 @@ export const welcome = {
 };
 
 export const confirmEmail = {
-  title: 'Confirm your e-mail',
+  title: 'Confirm e-mail',
   confirm: 'Confirm',
   correct: 'Correct the address',
   correctTitle: 'Wrong address?',
