@@ -1,4 +1,5 @@
 import {v4 as createUuid} from 'uuid';
+import {NO_MANUAL_CONDITIONS} from '../../models/conditions';
 import {getLocalDateTime, resolveLocalTime} from '../../models/localTime';
 import {parseHeight} from '../../models/units';
 import {createTestDatabase} from '../../test/support/database';
@@ -15,7 +16,7 @@ import type {Database} from './database';
 import {RecordNotFoundError} from './errors';
 import {media, obsoleteFiles, outbox} from './schema';
 import {getSession, getSessionTotals} from './sessionList';
-import {clearManualConditions, deleteSession, updateSession} from './sessions';
+import {deleteSession, updateSession} from './sessions';
 
 const NOW = '2026-03-08T20:00:00.000Z';
 const TEN_DAYS_AGO = '2026-02-26T20:00:00.000Z';
@@ -206,18 +207,18 @@ describe('updateSession', () => {
   });
 });
 
-it('clearManualConditions returns to the captured values', async () => {
+it('returns to the captured values when the manual ones are cleared', async () => {
   const capturedConditions = createCapture({
     spotId: STEAMER_LANE,
     startAt: NOW,
   });
-  const {id} = await logSession(database, {
+  const session = await logSession(database, {
     manualWindKn: 3,
     capturedConditions,
   });
-  await clearManualConditions(database, id);
+  await updateSession(database, session, NO_MANUAL_CONDITIONS);
 
-  expect((await readSession(database, id)).conditions).toMatchObject({
+  expect((await readSession(database, session.id)).conditions).toMatchObject({
     status: 'complete',
     windKn: 11,
   });

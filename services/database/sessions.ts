@@ -1,5 +1,4 @@
 import {v4 as createUuid} from 'uuid';
-import {NO_MANUAL_CONDITIONS} from '../../models/conditions';
 import {getChangedValues, writeRegisters} from '../../models/merge';
 import {writeNotes} from '../../models/notes';
 import {SESSION_REGISTERS} from '../../models/session';
@@ -146,14 +145,6 @@ export function chooseNotes(
       context,
     ),
   );
-}
-
-/** Returns to the captured values. */
-export function clearManualConditions(
-  database: Queryable,
-  id: string,
-): Promise<void> {
-  return modifySession(database, id, () => NO_MANUAL_CONDITIONS);
 }
 
 export function deleteSessions(

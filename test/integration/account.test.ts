@@ -67,6 +67,25 @@ it('shows a new session, with its tide, on a second device without any action', 
   expect(conditions).toMatchObject({tideFt: expect.any(Number), windKn: null});
 });
 
+it(
+  'delivers a session that was logged while the API was down, once it is back',
+  async () => {
+    const tablet = await launchTablet();
+    await server.stopService('api', 'SIGKILL');
+    const {id} = await logSession(phone.getAccount().database);
+    await phone.waitForSync('offline');
+    await server.startService('api');
+
+    const detail = await waitUntil(
+      'the session on the tablet',
+      async () => (await getSession(tablet.getAccount().database, id)) ?? false,
+      SERVER_STARTUP_TIMEOUT_MS,
+    );
+    expect(detail.session.stars).toBe(4);
+  },
+  2 * SERVER_STARTUP_TIMEOUT_MS,
+);
+
 it('confirms a corrected address and keeps the password', async () => {
   const correctedEmail = createCredentials().email;
   await phone.controller.correctEmail(correctedEmail);
