@@ -22,6 +22,7 @@ import {AboutScreen} from './settings/AboutScreen';
 import {AccountScreen} from './settings/AccountScreen';
 import {DeleteAccountScreen} from './settings/DeleteAccountScreen';
 import {LicensesScreen} from './settings/LicensesScreen';
+import {ShareCardScreen} from './share';
 import {CustomSpotsScreen} from './spots/CustomSpotsScreen';
 import {SpotEditorScreen} from './spots/SpotEditorScreen';
 import {SpotPickerScreen} from './spots/SpotPickerScreen';
@@ -67,6 +68,7 @@ export function SignedInNavigator(): ReactElement {
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+        <Stack.Screen name="ShareCard" component={ShareCardScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
