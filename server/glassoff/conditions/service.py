@@ -6,7 +6,7 @@ from typing import TypeVar
 
 from sqlmodel import Session
 
-from glassoff.conditions.forecasts.lookup import Forecast, look_up_forecast
+from glassoff.conditions.forecasts.lookup import Forecast, ForecastReader
 from glassoff.conditions.forecasts.quantities import Quantity
 from glassoff.conditions.geometry import compute_distances_km
 from glassoff.conditions.schemas import CaptureStatus, ConditionsReport, MissingReason, TideExtreme
@@ -40,12 +40,16 @@ def build_report(
 def add_missing_forecasts(
     db_session: Session, report: ReportT, lat: float, lon: float, at: datetime
 ) -> ReportT:
-    """Return a copy of `report` with the wind and swell that it lacks, and its new status."""
+    """Return a copy of `report` with the wind and swell that it lacks, and its new status.
+
+    `db_session` must hold no writes or locks, because a failed lookup rolls it back.
+    """
     report = report.model_copy()
+    reader = ForecastReader(db_session, at)
     if report.wind_kn is None:
-        _set_wind(db_session, report, lat, lon, at)
+        _set_wind(reader, report, lat, lon)
     if report.swell_ft is None:
-        _set_swell(db_session, report, lat, lon, at)
+        _set_swell(reader, report, lat, lon)
     report.status = _get_status(report)
     return report
 
@@ -78,10 +82,8 @@ def _compute_distance_km(station: TideStation, lat: float, lon: float) -> float:
     return float(compute_distances_km(lat, lon, station.lat, station.lon))
 
 
-def _set_wind(
-    db_session: Session, report: ConditionsReport, lat: float, lon: float, at: datetime
-) -> None:
-    wind = _look_up_isolated(db_session, Quantity.WIND, lat, lon, at)
+def _set_wind(reader: ForecastReader, report: ConditionsReport, lat: float, lon: float) -> None:
+    wind = _look_up_isolated(reader, Quantity.WIND, lat, lon)
     if not isinstance(wind, Forecast):
         report.wind_missing_reason = wind
         return
@@ -90,15 +92,13 @@ def _set_wind(
     _set_forecast_source(report, wind)
 
     # Gust files have no land mask, so the gust is read at the wind's sea cell.
-    gust = _look_up_isolated(db_session, Quantity.GUST, wind.cell.lat, wind.cell.lon, at)
+    gust = _look_up_isolated(reader, Quantity.GUST, wind.cell.lat, wind.cell.lon)
     if isinstance(gust, Forecast) and gust.is_sample == wind.is_sample:
         (report.gust_kn,) = gust.values
 
 
-def _set_swell(
-    db_session: Session, report: ConditionsReport, lat: float, lon: float, at: datetime
-) -> None:
-    swell = _look_up_isolated(db_session, Quantity.SWELL, lat, lon, at)
+def _set_swell(reader: ForecastReader, report: ConditionsReport, lat: float, lon: float) -> None:
+    swell = _look_up_isolated(reader, Quantity.SWELL, lat, lon)
     if not isinstance(swell, Forecast):
         report.swell_missing_reason = swell
         return
@@ -113,12 +113,11 @@ def _set_forecast_source(report: ConditionsReport, forecast: Forecast) -> None:
 
 
 def _look_up_isolated(
-    db_session: Session, quantity: Quantity, lat: float, lon: float, at: datetime
+    reader: ForecastReader, quantity: Quantity, lat: float, lon: float
 ) -> Forecast | MissingReason:
     try:
-        # The savepoint keeps the transaction usable for the other sources after a failed query.
-        with db_session.begin_nested():
-            return look_up_forecast(db_session, quantity, lat, lon, at)
+        return reader.look_up(quantity, lat, lon)
     except Exception:
         logger.exception("The %s lookup failed", quantity)
+        reader.db_session.rollback()  # A failed query would abort the other sources' queries.
         return "source_error"

@@ -2,10 +2,11 @@ from typing import Any
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlmodel import text
+from sqlalchemy import NullPool, create_engine
+from sqlmodel import Session, text
 
 from glassoff.conditions import service
-from glassoff.database import open_transaction
+from glassoff.database import get_engine, open_transaction
 from tests.conditions.support import LAT, LON, NOON, SWELL, WIND, import_fields
 
 pytestmark = pytest.mark.usefixtures("empty_store")
@@ -109,8 +110,9 @@ def test_failing_tide_does_not_hide_the_forecast(
 
 def test_failing_forecast_query_does_not_hide_the_tide() -> None:
     import_fields(WIND | SWELL)
-    with open_transaction() as locking_session, open_transaction() as db_session:
+    options = {"options": "-c lock_timeout=10ms"}
+    engine = create_engine(get_engine().url, poolclass=NullPool, connect_args=options)
+    with open_transaction() as locking_session, Session(engine) as db_session:
         locking_session.connection().execute(text("LOCK TABLE forecast_tile"))
-        db_session.connection().execute(text("SET LOCAL lock_timeout = '10ms'"))
         report = service.build_report(db_session, LAT, LON, NOON)
     assert (report.status, report.swell_missing_reason) == ("partial", "source_error")

@@ -1,9 +1,12 @@
 """Reads one quantity at a location and time from the forecast store."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
+from functools import cached_property
 from typing import Literal, NamedTuple
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from glassoff.conditions.forecasts.grid import Cell, Grid
@@ -18,6 +21,15 @@ from glassoff.conditions.forecasts.tiles import get_tile_index, unpack_cell
 
 MAX_CELL_DISTANCE_KM = 50.0
 
+# Built once, because building a statement costs about as much as running it.
+SELECT_STEPS = select(ForecastStep).where(
+    col(ForecastStep.valid_at).between(bindparam("earliest"), bindparam("latest"))
+)
+SELECT_TILES = select(ForecastTile.step_id, ForecastTile.tile_index, ForecastTile.content).where(
+    col(ForecastTile.step_id).in_(bindparam("step_ids")),
+    col(ForecastTile.tile_index).in_(bindparam("tile_indexes")),
+)
+
 
 class Forecast(NamedTuple):
     """The values are in the order of COMPONENT_SCALES, and the first is never None."""
@@ -27,21 +39,40 @@ class Forecast(NamedTuple):
     is_sample: bool
 
 
+LookupResult = Forecast | Literal["no_forecast", "no_sea_cell"]
+
+
 class _Reading(NamedTuple):
     step: ForecastStep
     cell: Cell
     components: list[int | None]
 
 
-def look_up_forecast(
-    db_session: Session, quantity: Quantity, lat: float, lon: float, at: datetime
-) -> Forecast | Literal["no_forecast", "no_sea_cell"]:
-    steps = db_session.exec(
-        select(ForecastStep).where(
-            col(ForecastStep.valid_at).between(at - MAX_STEP_INTERVAL, at + MAX_STEP_INTERVAL),
-            ForecastStep.quantity == quantity,
-        )
-    ).all()
+@dataclass
+class ForecastReader:
+    """Reads quantities at one time. They share one query for the steps around it."""
+
+    db_session: Session
+    at: datetime
+
+    @cached_property
+    def _steps(self) -> Sequence[ForecastStep]:
+        window = {"earliest": self.at - MAX_STEP_INTERVAL, "latest": self.at + MAX_STEP_INTERVAL}
+        return self.db_session.exec(SELECT_STEPS, params=window).all()
+
+    def look_up(self, quantity: Quantity, lat: float, lon: float) -> LookupResult:
+        steps = [step for step in self._steps if step.quantity == quantity]
+        return _interpolate_steps(self.db_session, steps, quantity, lat, lon, self.at)
+
+
+def _interpolate_steps(
+    db_session: Session,
+    steps: list[ForecastStep],
+    quantity: Quantity,
+    lat: float,
+    lon: float,
+    at: datetime,
+) -> LookupResult:
     cells_by_grid = {
         grid: grid.find_cells(lat, lon, MAX_CELL_DISTANCE_KM)
         for grid in {step.grid for step in steps}
@@ -85,12 +116,8 @@ def _read_sea_cells(
     tile_indexes = {
         get_tile_index(grid, cell) for grid, cells in cells_by_grid.items() for cell in cells
     }
-    rows = db_session.exec(
-        select(ForecastTile.step_id, ForecastTile.tile_index, ForecastTile.content).where(
-            col(ForecastTile.step_id).in_([step.id for step in steps]),
-            col(ForecastTile.tile_index).in_(tile_indexes),
-        )
-    )
+    keys = {"step_ids": [step.id for step in steps], "tile_indexes": list(tile_indexes)}
+    rows = db_session.connection().execute(SELECT_TILES, keys)
     tiles: dict[tuple[int | None, int], bytes] = {
         (step_id, index): content for step_id, index, content in rows
     }
