@@ -104,6 +104,14 @@ export function LocationField({
         />
       </ChipGroup>
       <InlineError message={hasNoFix ? t('customSpots.noFix') : null} />
+      {isMissing ? (
+        <InlineError message={t('customSpots.locationRequired')} />
+      ) : (
+        <IconText
+          icon={Pointer}
+          text={value ? t('customSpots.moveHint') : t('customSpots.placeHint')}
+        />
+      )}
       <PlacementMap
         pin={value}
         center={center}
@@ -118,14 +126,6 @@ export function LocationField({
           text={formatCoordinates(t, formatter, value)}
         />
       )}
-      <InlineError
-        message={isMissing ? t('customSpots.locationRequired') : null}
-      />
-      <IconText
-        icon={Pointer}
-        text={value ? t('customSpots.moveHint') : t('customSpots.placeHint')}
-        style={styles.hint}
-      />
       {status === 'denied' && (
         <Notice
           icon={LocateOff}
@@ -148,5 +148,4 @@ export function LocationField({
 
 const styles = StyleSheet.create({
   field: {gap: spacing.sm, marginTop: spacing.xs},
-  hint: {marginBottom: spacing.xs},
 });

@@ -84,7 +84,7 @@ test.describe('with location denied', () => {
     await expectText(page, 'Location is off');
     await expect(getButton(page, 'Use my location')).toBeHidden();
     await getButton(page, 'Save spot').click();
-    await expectText(page, 'Place the pin to show where it is');
+    await expectText(page, 'Touch and hold the map to show where it is');
 
     await longPressMap(page);
     await getButton(page, 'Save spot').click();
@@ -152,4 +152,18 @@ test('a spot with a session cannot be deleted', async ({
   await getButton(page, 'Delete spot').click();
 
   await expectText(page, 'This spot can’t be deleted');
+});
+
+test('without a GPS fix the editor points to the map', async ({
+  page,
+  device,
+  account,
+}) => {
+  await device.launchAppAs(account);
+  await startNewSpot(page, 'Canyon');
+  await page.evaluate(() => window.deviceControls.setPosition(null));
+
+  await getButton(page, 'Use my location').click();
+
+  await expectText(page, /^Your location wasn’t found/);
 });

@@ -81,8 +81,10 @@ test('meters and mph apply on every screen that shows a session', async ({
 
 test('About credits the tide data and shows the font license', async ({
   page,
-  surfer: _surfer,
+  device,
+  account,
 }) => {
+  await device.launchAppAs(account);
   await openSettingsRow(page, 'About');
   await expectText(page, /TICON-4.*CC BY 4\.0/);
 

@@ -191,3 +191,19 @@ test('changing the password signs the other devices out', async ({
   await expectText(page, 'Password saved');
   await expect(surfer.api.get('/account')).rejects.toMatchObject({status: 401});
 });
+
+test('a new code is mailed on request and starts the resend countdown', async ({
+  page,
+  surfer,
+  stack,
+}) => {
+  await getButton(page, 'Enter code').click();
+
+  await getButton(page, 'Send a new code').click();
+
+  await expectText(page, /^You can ask for a new code in \d+ s$/);
+  await getField(page, 'Code').fill(
+    (await waitForMail(stack.mailboxFile, surfer.email, 1)).code,
+  );
+  await expectText(page, 'Your e-mail is confirmed');
+});

@@ -20,7 +20,7 @@ export const customSpots = {
   nameTooLong: 'Use {{max}} characters or fewer',
   nameDuplicate: 'You already have a spot with this name',
   location: 'Location',
-  locationRequired: 'Place the pin to show where it is',
+  locationRequired: 'Touch and hold the map to show where it is',
   mapLabel: 'Map for placing your spot',
   pinLabel: 'Your spot',
   placeHint: 'Touch and hold the map to place the pin',
