@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {NamedSessionGroup} from '../../services/database/sessionGroups';
 import {useTheme} from '../../stylesheets/ThemeContext';
@@ -40,7 +40,9 @@ export function BestConditionsBySpot({
         <AppText variant="heading" style={styles.name}>
           {spot.name}
         </AppText>
-        <ChevronDown size={sizes.smallIcon} color={theme.textMuted} />
+        <View>
+          <ChevronDown size={sizes.smallIcon} color={theme.textMuted} />
+        </View>
       </Tappable>
       <BottomSheet
         title={t('bestConditions.chooseSpot')}

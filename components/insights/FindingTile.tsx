@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {createThemedStyles} from '../../stylesheets/ThemeContext';
 import {radius, spacing} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
-import {joinDetails} from '../generic/formatter';
+
 import type {IconComponent} from '../generic/icons';
 import {IconText} from '../generic/IconText';
 
@@ -29,17 +29,20 @@ export function FindingTile({
     <View accessible style={styles.tile}>
       <IconText icon={icon} text={label} />
       <AppText variant="heading">{headline}</AppText>
-      {details.length > 0 && (
-        <AppText variant="secondary" color="chart">
-          {joinDetails(details)}
-        </AppText>
-      )}
+      <View style={styles.details}>
+        {details.map(detail => (
+          <AppText key={detail} variant="secondary" color="chart">
+            {detail}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(theme =>
   StyleSheet.create({
+    details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
     tile: {
       flexBasis: '45%',
       flexGrow: 1,

@@ -1,22 +1,29 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 
 import type {SessionFilter} from '../../services/database/sessionFilter';
 import {getSessionTotals} from '../../services/database/sessionList';
 import {useDatabaseQuery} from '../generic/useDatabaseQuery';
 import {TotalsRow} from '../journal/TotalsRow';
 
-/** The totals of the sessions that match `filter`, if there are any. */
+interface FilterTotalsProps {
+  filter: SessionFilter;
+  children?: ReactNode;
+}
+
+/** The totals of the sessions that match `filter`, then `children`. Nothing if none matches. */
 export function FilterTotals({
   filter,
-}: {
-  filter: SessionFilter;
-}): ReactElement | null {
+  children,
+}: FilterTotalsProps): ReactElement | null {
   const totals = useDatabaseQuery({
     key: ['sessionTotals', filter],
     entities: ['session', 'spot', 'board'],
     read: database => getSessionTotals(database, filter),
   });
   return totals && totals.sessionCount > 0 ? (
-    <TotalsRow totals={totals} hasSpotCount={filter.spotId === undefined} />
+    <>
+      <TotalsRow totals={totals} hasSpotCount={filter.spotId === undefined} />
+      {children}
+    </>
   ) : null;
 }

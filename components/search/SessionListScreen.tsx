@@ -26,10 +26,11 @@ export function SessionListScreen({
         filter={filter}
         header={
           <View style={styles.header}>
-            <FilterTotals filter={filter} />
-            {filter.spotId !== undefined && (
-              <BestConditionsCard spotId={filter.spotId} />
-            )}
+            <FilterTotals filter={filter}>
+              {filter.spotId !== undefined && (
+                <BestConditionsCard spotId={filter.spotId} />
+              )}
+            </FilterTotals>
           </View>
         }
         empty={

@@ -97,7 +97,7 @@ test.describe('Insights', () => {
   test('shows the best conditions of the most surfed spot', async ({page}) => {
     const card = page.getByRole('group', {name: 'When it’s best for you'});
 
-    await expect(card).toContainText('From your 5 sessions with 4 or 5 stars');
+    await expect(card).toContainText('from your 5 sessions with 4 or 5 stars');
     await expect(card).toContainText('Swell4–6 ftNNW–NNE');
     await expect(card).toContainText('Wind0 kn');
     await expect(card).toContainText('Tide-1 to 1 ftRising');

@@ -11,9 +11,7 @@ import {expect, test} from './harness';
 import {getButton} from './sessionSteps';
 
 async function typeQuery(page: Page, query: string): Promise<void> {
-  await page
-    .getByRole('textbox', {name: 'Search notes, spots and boards'})
-    .fill(query);
+  await page.getByRole('textbox', {name: 'Notes, spots or boards'}).fill(query);
 }
 
 async function chooseFilter(

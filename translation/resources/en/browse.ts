@@ -60,7 +60,7 @@ export const map = {
 
 export const search = {
   title: 'Search',
-  field: 'Search notes, spots and boards',
+  field: 'Notes, spots or boards',
   spot: 'Spot',
   board: 'Board',
   stars: 'Stars',
@@ -111,8 +111,8 @@ export const insights = {
 
 export const bestConditions = {
   title: 'When it’s best for you',
-  basis_one: 'From your {{count}} session with 4 or 5 stars',
-  basis_other: 'From your {{count}} sessions with 4 or 5 stars',
+  basis_one: 'All time, from your {{count}} session with 4 or 5 stars',
+  basis_other: 'All time, from your {{count}} sessions with 4 or 5 stars',
   missing_one:
     '{{count}} more session here with 4 or 5 stars and conditions, and we’ll show what your best days have in common.',
   missing_other:
