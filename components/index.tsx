@@ -27,6 +27,8 @@ import {CustomSpotsScreen} from './spots/CustomSpotsScreen';
 import {SpotEditorScreen} from './spots/SpotEditorScreen';
 import {SpotPickerScreen} from './spots/SpotPickerScreen';
 import {TabNavigator} from './TabNavigator';
+import {TransferScreen} from './transfer';
+import {ImportScreen} from './transfer/ImportScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -56,6 +58,8 @@ export function SignedInNavigator(): ReactElement {
       <Stack.Screen name="SpotPicker" component={SpotPickerScreen} />
       <Stack.Screen name="Boards" component={BoardsScreen} />
       <Stack.Screen name="CustomSpots" component={CustomSpotsScreen} />
+      <Stack.Screen name="Transfer" component={TransferScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />

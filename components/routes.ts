@@ -15,7 +15,7 @@ export type TabParamList = {
 };
 
 /** The screens that receive a chosen spot in their `pickedSpotId` parameter. */
-export type SpotRequester = 'LogSession';
+export type SpotRequester = 'LogSession' | 'Import';
 
 export type RootStackParamList = {
   Welcome: undefined;
@@ -52,6 +52,8 @@ export type RootStackParamList = {
   Boards: undefined;
   BoardEditor: {boardId: string} | undefined;
   CustomSpots: undefined;
+  Transfer: undefined;
+  Import: {pickedSpotId?: string} | undefined;
   Account: undefined;
   About: undefined;
   Licenses: undefined;

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -101,6 +102,11 @@ export function SettingsScreen(): ReactElement {
         </RowGroup>
         <RowGroup>
           <AccountRow />
+          <ListRow
+            icon={Download}
+            title={t('transfer.title')}
+            onPress={() => navigation.navigate('Transfer')}
+          />
           <ListRow
             icon={Info}
             title={t('about.title')}

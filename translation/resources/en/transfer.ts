@@ -72,6 +72,9 @@ export const importFile = {
 export const importColumns = {
   heading: 'Check the columns',
   unnamed: 'Column {{number}}',
+  session: 'Session',
+  conditions: 'Conditions',
+  other: 'Other',
   dateRequired: 'Choose the column that holds the date.',
 };
 
@@ -133,10 +136,12 @@ export const importPreview = {
   confirm_other: 'Import {{count, number}} sessions',
   writing: 'Adding your sessions…',
   writingMessage: 'Keep Glassoff open until this is done.',
-  failedTitle: 'Nothing was imported',
+  failed:
+    'Nothing was imported. Check that your phone has free space, then try again.',
   doneTitle_one: '{{count, number}} session imported',
   doneTitle_other: '{{count, number}} sessions imported',
-  doneMessage: 'Your journal has it all, and backs it up in the background.',
+  doneMessage:
+    'Your logbook is in your journal, and backs up in the background.',
   openJournal: 'Open Journal',
 };
 
