@@ -33,7 +33,7 @@ afterEach(() => {
 it('opens the journal without a connection', async () => {
   await render(<App deviceServices={deviceServices} />);
 
-  expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Log a session')).toBeOnTheScreen();
 });
 
 it('recovers from a database that fails to open', async () => {
@@ -45,7 +45,7 @@ it('recovers from a database that fails to open', async () => {
   await screen.findByText('Your journal didn’t open');
   await fireEvent.press(screen.getByText('Try again'));
 
-  expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Log a session')).toBeOnTheScreen();
 });
 
 it('recovers from a screen that throws', async () => {
@@ -62,5 +62,5 @@ it('recovers from a screen that throws', async () => {
   uses24HourClock.mockRestore();
   await fireEvent.press(screen.getByText('Try again'));
 
-  expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Log a session')).toBeOnTheScreen();
 });

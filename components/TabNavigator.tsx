@@ -46,6 +46,7 @@ export function TabNavigator(): ReactElement {
       title: t(titleKey),
       headerShown: false,
       tabBarIcon: ({color}) => createElement(Icon, {size: 23, color}),
+      tabBarLabelPosition: 'below-icon',
       tabBarInactiveTintColor: theme.textMuted,
       tabBarLabelStyle: {
         fontFamily: fonts.medium,

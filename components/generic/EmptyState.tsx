@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {seaPalettes, type SeaPalette} from '../../stylesheets/seaPalettes';
 import {createThemedStyles, useTheme} from '../../stylesheets/ThemeContext';
@@ -7,6 +7,8 @@ import {radius, spacing} from '../../stylesheets/tokens';
 import {AppText} from './AppText';
 import type {IconComponent} from './icons';
 import {SeaIllustration} from './SeaIllustration';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 interface EmptyStateProps {
   title: string;
@@ -30,6 +32,9 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
+  // On a short phone the picture gives way to the next step.
+  const pictureSize =
+    useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 104 : 190;
   return (
     <ScrollView
       contentContainerStyle={styles.container}
@@ -39,7 +44,7 @@ export function EmptyState({
           <Icon size={32} color={theme.textMuted} />
         </View>
       ) : (
-        <View style={styles.illustration}>
+        <View style={[styles.illustration, {width: pictureSize}]}>
           {artwork ?? <SeaIllustration palette={palette} aspectRatio={1} />}
         </View>
       )}
@@ -66,8 +71,7 @@ const useStyles = createThemedStyles(theme =>
       padding: spacing.xl,
     },
     illustration: {
-      width: 190,
-      height: 190,
+      aspectRatio: 1,
       marginBottom: spacing.md,
       borderRadius: radius.pill,
       overflow: 'hidden',

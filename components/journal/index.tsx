@@ -17,6 +17,7 @@ import {Screen} from '../generic/Screen';
 import {TabHeader} from '../generic/TabHeader';
 import {useDatabaseQuery} from '../generic/useDatabaseQuery';
 import {AccountNotices} from '../settings/AccountNotices';
+import {useSyncStatus} from '../settings/useSyncStatus';
 import {DraftNotice} from './DraftNotice';
 import {JournalSummary} from './JournalSummary';
 import {OnThisDay} from './OnThisDay';
@@ -55,6 +56,24 @@ function JournalHeader({isEmpty}: {isEmpty: boolean}): ReactElement {
   );
 }
 
+function EmptyJournal(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  // Until the first download ends, the account may have sessions that this phone lacks.
+  const isDownloading = useSyncStatus().firstDownload !== null;
+  return (
+    <EmptyState
+      title={isDownloading ? t('common.tagline') : t('journal.emptyTitle')}
+      message={t('journal.emptyMessage')}>
+      <Button
+        icon={Plus}
+        label={t('common.logSession')}
+        onPress={() => navigation.navigate('LogSession')}
+      />
+    </EmptyState>
+  );
+}
+
 export function JournalScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -63,7 +82,6 @@ export function JournalScreen(): ReactElement {
     entities: ['session'],
     read: hasSessions,
   });
-  const openLogSession = (): void => navigation.navigate('LogSession');
 
   // Network work starts behind the first page's read, so it never delays it.
   const {sync} = useAccount();
@@ -79,15 +97,7 @@ export function JournalScreen(): ReactElement {
       {isFilled === false && (
         <>
           <JournalHeader isEmpty />
-          <EmptyState
-            title={t('journal.emptyTitle')}
-            message={t('journal.emptyMessage')}>
-            <Button
-              icon={Plus}
-              label={t('common.logSession')}
-              onPress={openLogSession}
-            />
-          </EmptyState>
+          <EmptyJournal />
         </>
       )}
       {isFilled === true && (
@@ -99,7 +109,7 @@ export function JournalScreen(): ReactElement {
           <Button
             icon={Plus}
             label={t('journal.log')}
-            onPress={openLogSession}
+            onPress={() => navigation.navigate('LogSession')}
             style={styles.logButton}
           />
         </>
