@@ -32,9 +32,12 @@ export function GalleryTile({item}: {item: GalleryItem}): ReactElement {
         }>
         <MediaPicture item={media} style={styles.picture} />
       </Tappable>
-      <UploadBadge media={selectUnsentVersion(item)} />
+      <UploadBadge media={selectUnsentVersion(item)} style={styles.badge} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({picture: {aspectRatio: 1}});
+const styles = StyleSheet.create({
+  picture: {aspectRatio: 1},
+  badge: {position: 'absolute', top: 0, right: 0, maxWidth: '100%', padding: 6},
+});

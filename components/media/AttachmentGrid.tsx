@@ -6,11 +6,13 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import type {Attachment} from '../../models/mediaDraft';
 import {createThemedStyles, useTheme} from '../../stylesheets/ThemeContext';
-import {overlayColors} from '../../stylesheets/themes';
 import {radius, sizes, spacing} from '../../stylesheets/tokens';
 import {Tappable} from '../generic/Tappable';
 import {MediaBadge} from './MediaBadge';
 import {MediaPicture} from './MediaPicture';
+
+// The remove button reaches into the gap, which keeps it off the picture's center at 320 pt.
+const CELL_GAP = 10;
 
 interface AttachmentGridProps {
   items: Attachment[];
@@ -55,7 +57,7 @@ export function AttachmentGrid({
               onPress={() => onRemove(item)}
               style={styles.removeButton}>
               <View style={styles.removeMark}>
-                <X size={sizes.smallIcon} color={overlayColors.text} />
+                <X size={sizes.smallIcon} color={theme.surface} />
               </View>
             </Tappable>
           </View>
@@ -77,10 +79,16 @@ const useStyles = createThemedStyles(theme =>
     grid: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      marginHorizontal: -spacing.xs,
-      paddingBottom: spacing.md,
+      marginTop: -spacing.xs,
+      marginRight: -CELL_GAP,
+      paddingBottom: spacing.lg,
     },
-    cell: {width: '33.33%', maxWidth: 122, padding: spacing.xs},
+    cell: {
+      width: '33.33%',
+      maxWidth: 122,
+      paddingTop: CELL_GAP,
+      paddingRight: CELL_GAP,
+    },
     picture: {aspectRatio: 1, borderRadius: radius.thumbnail},
     placeholder: {
       justifyContent: 'center',
@@ -93,13 +101,15 @@ const useStyles = createThemedStyles(theme =>
       right: 0,
       width: sizes.touchTarget,
       height: sizes.touchTarget,
-      alignItems: 'center',
-      justifyContent: 'center',
+      alignItems: 'flex-end',
+      padding: spacing.xs,
     },
     removeMark: {
-      padding: spacing.xs,
+      padding: 3,
       borderRadius: radius.pill,
-      backgroundColor: overlayColors.badge,
+      borderWidth: 2,
+      borderColor: theme.surface,
+      backgroundColor: theme.text,
     },
   }),
 );

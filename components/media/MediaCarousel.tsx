@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   uploadArea: {flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none'},
-  uploadBadge: {position: 'relative', justifyContent: 'center', padding: 0},
+  uploadBadge: {justifyContent: 'center'},
 });

@@ -70,6 +70,8 @@ export function MediaField({
 
   return (
     <View>
+      {/* Above the row, because the space below it can be off screen. */}
+      {problem && <PickerProblemNotice problem={problem} />}
       <ListRow
         icon={Camera}
         title={
@@ -87,7 +89,6 @@ export function MediaField({
         }
         onPress={openPickerSheet}
       />
-      {problem && <PickerProblemNotice problem={problem} />}
       {visibleItems.length + importCount > 0 && (
         <AttachmentGrid
           items={visibleItems}

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {spacing} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
@@ -12,18 +12,22 @@ import {ProgressBar} from '../generic/ProgressBar';
 import {TextButton} from '../generic/TextButton';
 import type {MediaFile} from './useMediaFile';
 
-/** Covers its parent, and says in the middle why the full file is not shown yet. */
+interface MediaFileStatusProps {
+  file: Omit<MediaFile, 'uri'>;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Lies over its parent, and says why the full file is not shown yet. */
 export function MediaFileStatus({
   file: {status, progress, retry},
-}: {
-  file: Omit<MediaFile, 'uri'>;
-}): ReactElement | null {
+  style,
+}: MediaFileStatusProps): ReactElement | null {
   const {t} = useTranslation();
   if (status === 'ready') {
     return null;
   }
   return (
-    <View style={styles.overlay}>
+    <View style={[styles.overlay, style]}>
       <View style={styles.content}>
         {status === 'loading' && (
           <Card style={styles.loading}>
@@ -63,6 +67,11 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     pointerEvents: 'box-none',
   },
-  content: {width: '100%', maxWidth: 300},
-  loading: {alignSelf: 'center', gap: spacing.sm},
+  content: {width: '100%', maxWidth: 340, pointerEvents: 'box-none'},
+  loading: {
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    pointerEvents: 'none',
+  },
 });

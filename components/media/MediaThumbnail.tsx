@@ -31,5 +31,5 @@ export function MediaThumbnail({
 
 const styles = StyleSheet.create({
   frame: {overflow: 'hidden'},
-  badge: {padding: 10},
+  badge: {position: 'absolute', top: 0, left: 0, padding: 10},
 });

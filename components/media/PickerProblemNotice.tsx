@@ -69,5 +69,5 @@ export function PickerProblemNotice({
 }
 
 const styles = StyleSheet.create({
-  container: {gap: spacing.sm, paddingBottom: spacing.lg},
+  container: {gap: spacing.sm, paddingTop: spacing.lg},
 });

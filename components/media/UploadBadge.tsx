@@ -15,7 +15,6 @@ import {useRetryUpload} from './useRetryUpload';
 
 interface UploadBadgeProps {
   media: Media;
-  /** Positions the badge; the top right corner by default. */
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,7 +25,7 @@ function RetryBadge({media, style}: UploadBadgeProps): ReactElement {
     <Tappable
       aria-label={t('media.retryUpload')}
       onPress={retryUpload}
-      style={[styles.corner, styles.touchTarget, style]}>
+      style={[styles.touchTarget, style]}>
       <MediaBadge isError icon={RefreshCw} text={t('common.retry')} />
     </Tappable>
   );
@@ -46,7 +45,7 @@ function ProgressBadge({media, style}: UploadBadgeProps): ReactElement {
       aria-label={
         isUploading ? t('media.uploading', {percent}) : t('media.uploadWaiting')
       }
-      style={[styles.corner, styles.inert, style]}>
+      style={[styles.inert, style]}>
       {isUploading ? (
         <MediaBadge icon={CloudUpload} text={t('media.percent', {percent})} />
       ) : (
@@ -69,13 +68,6 @@ export function UploadBadge(props: UploadBadgeProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  corner: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    maxWidth: '100%',
-    padding: 6,
-  },
   touchTarget: {minHeight: sizes.touchTarget},
   inert: {pointerEvents: 'none'},
 });

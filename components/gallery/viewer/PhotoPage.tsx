@@ -16,6 +16,7 @@ interface PhotoPageProps extends Omit<
   label: string;
   /** Only the page in view loads its full file. */
   isActive: boolean;
+  headerHeight: number;
 }
 
 /** Shows the thumbnail at once, and the full file over it when that is there. */
@@ -23,6 +24,7 @@ export function PhotoPage({
   photo,
   label,
   isActive,
+  headerHeight,
   ...zoomProps
 }: PhotoPageProps): ReactElement {
   const file = useMediaFile(photo, 'file', isActive);
@@ -46,7 +48,15 @@ export function PhotoPage({
           )}
         </View>
       </ZoomableView>
-      {isActive && <MediaFileStatus file={file} />}
+      {isActive && (
+        <MediaFileStatus
+          file={file}
+          style={[styles.status, {top: headerHeight}]}
+        />
+      )}
     </>
   );
 }
+
+// At the top, so that it leaves the thumbnail visible.
+const styles = StyleSheet.create({status: {justifyContent: 'flex-start'}});

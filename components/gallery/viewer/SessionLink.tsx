@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -11,13 +11,18 @@ import {joinDetails} from '../../generic/formatter';
 import {Tappable} from '../../generic/Tappable';
 import {useFormatter} from '../../generic/useFormatter';
 
+interface SessionLinkProps {
+  session: GallerySession;
+  onPress: () => void;
+  /** Shown before the chevron. */
+  children?: ReactNode;
+}
+
 export function SessionLink({
   session,
   onPress,
-}: {
-  session: GallerySession;
-  onPress: () => void;
-}): ReactElement {
+  children,
+}: SessionLinkProps): ReactElement {
   const {t} = useTranslation();
   const theme = useTheme();
   const {formatDay, formatTime} = useFormatter();
@@ -35,6 +40,7 @@ export function SessionLink({
         </AppText>
         <AppText variant="secondary">{start}</AppText>
       </View>
+      {children}
       <ChevronRight size={sizes.icon} color={theme.text} />
     </Tappable>
   );

@@ -7,7 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {getOriginalId} from '../../../models/mediaDraft';
 import type {GalleryItem} from '../../../services/database/gallery';
 import type {PixelSize} from '../../../services/device/types';
-import {overlayColors} from '../../../stylesheets/themes';
+import {themes} from '../../../stylesheets/themes';
 import {MediaPager} from '../../media/MediaPager';
 import {usePagerPosition} from '../../media/usePagerPosition';
 import type {RootStackParamList} from '../../routes';
@@ -82,6 +82,7 @@ export function Viewer({
       <PhotoPage
         key={media.id}
         photo={media}
+        headerHeight={headerHeight}
         isZoomed={zoomedId === media.id}
         onZoomChange={setIsZoomed}
         onTap={() => setAreBarsHidden(!areBarsHidden)}
@@ -105,6 +106,7 @@ export function Viewer({
           <View
             onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
             style={[styles.bar, styles.header, {paddingTop: insets.top}]}>
+            <View style={styles.backdrop} />
             <ViewerHeader
               title={
                 isOriginalShown
@@ -119,6 +121,7 @@ export function Viewer({
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.bar, styles.footer, {paddingBottom: insets.bottom}]}>
+            <View style={styles.backdrop} />
             <ViewerFooter
               item={currentItem}
               isOpenedFromSession={sessionId !== undefined}
@@ -135,11 +138,12 @@ export function Viewer({
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  bar: {position: 'absolute', left: 0, right: 0},
+  backdrop: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    backgroundColor: overlayColors.badge,
+    inset: 0,
+    opacity: 0.66,
+    backgroundColor: themes.oled.background,
   },
   header: {top: 0},
   footer: {bottom: 0},

@@ -23,22 +23,21 @@ export function ViewerFooter({
   const {session} = actionProps.item;
   const unsentVersion = selectUnsentVersion(actionProps.item);
   const hasFailed = unsentVersion.uploadState === 'failed';
+
+  function openSession(): void {
+    if (isOpenedFromSession) {
+      navigation.goBack();
+    } else {
+      navigation.navigate('SessionDetail', {sessionId: session.id});
+    }
+  }
+
   return (
     <View style={styles.footer}>
       {hasFailed && <UploadNotice media={unsentVersion} />}
-      <View>
-        <SessionLink
-          session={session}
-          onPress={() =>
-            isOpenedFromSession
-              ? navigation.goBack()
-              : navigation.navigate('SessionDetail', {sessionId: session.id})
-          }
-        />
-        {!hasFailed && (
-          <UploadBadge media={unsentVersion} style={styles.badge} />
-        )}
-      </View>
+      <SessionLink session={session} onPress={openSession}>
+        {!hasFailed && <UploadBadge media={unsentVersion} />}
+      </SessionLink>
       <Divider />
       <ViewerActions {...actionProps} />
     </View>
@@ -47,10 +46,4 @@ export function ViewerFooter({
 
 const styles = StyleSheet.create({
   footer: {...contentColumn, gap: spacing.sm, paddingTop: spacing.sm},
-  badge: {
-    top: undefined,
-    bottom: 0,
-    right: spacing.xl,
-    paddingBottom: spacing.xs,
-  },
 });
