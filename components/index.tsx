@@ -7,6 +7,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {BoardsScreen} from './boards';
 import {BoardEditorScreen} from './boards/BoardEditorScreen';
+import {PhotoEditorScreen} from './editor';
 import {InsightsScreen} from './insights';
 import {MediaViewerScreen} from './gallery/viewer';
 import {WelcomeScreen} from './onboarding';
@@ -73,6 +74,12 @@ export function SignedInNavigator(): ReactElement {
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
         <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+        <Stack.Screen
+          name="PhotoEditor"
+          component={PhotoEditorScreen}
+          // The swipe back would compete with dragging an overlay.
+          options={{gestureEnabled: false}}
+        />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -28,3 +28,9 @@ export function breakIntoLines(text: string): string[] {
   }
   return lines;
 }
+
+/** Returns the large size, reduced in proportion for a word that is longer than a line. */
+export function getInitialTextSize(text: string): number {
+  const maxLineLength = Math.max(...breakIntoLines(text).map(countCharacters));
+  return TEXT_SIZES.large * Math.min(1, MAX_LINE_LENGTH / maxLineLength);
+}

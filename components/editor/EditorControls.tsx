@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Overlay} from '../../models/media';
 import {
@@ -24,6 +24,9 @@ import {ToolBar, type ToolName} from './ToolBar';
 import {useCropSelection} from './useCropSelection';
 import type {EditorState} from './useEditorState';
 
+/** Below this width the options wrap. Their height is reserved, so that the picture stays still. */
+const MIN_SINGLE_ROW_WIDTH = 372;
+
 interface EditorControlsProps {
   editor: EditorState;
   view: PictureView;
@@ -39,6 +42,7 @@ export function EditorControls({
 }: EditorControlsProps): ReactElement {
   const {t} = useTranslation();
   const selectCrop = useCropSelection();
+  const isNarrow = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH;
   const isCropperOpen = useRef(false);
   const [openSheet, setOpenSheet] = useState<Overlay['type'] | null>(null);
   const {edit, selectedIndex, changeEdit} = editor;
@@ -106,13 +110,9 @@ export function EditorControls({
     selectedIndex === null ? 'crop' : edit.overlays[selectedIndex].type;
   return (
     <View style={styles.controls}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.options}>
+      <View style={[styles.options, isNarrow && styles.twoRows]}>
         {original && renderOptions()}
-      </ScrollView>
+      </View>
       <ToolBar
         activeTool={original && activeTool}
         isDisabled={original === null}
@@ -132,13 +132,16 @@ export function EditorControls({
 
 const styles = StyleSheet.create({
   controls: contentColumn,
-  scroller: {flexGrow: 0, marginHorizontal: -spacing.lg},
   options: {
     minHeight: 72,
-    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginHorizontal: -spacing.md,
   },
+  twoRows: {minHeight: 96},
 });

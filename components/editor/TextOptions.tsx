@@ -14,6 +14,7 @@ import {getTextScale} from './overlayCommands';
 
 const COLOR_NAMES = Object.keys(textColors) as (keyof typeof textColors)[];
 const SIZE_NAMES = ['small', 'medium', 'large'] as const;
+const RING_SIZE = 36;
 const SIZE_TOLERANCE = 0.02;
 
 interface TextOptionsProps {
@@ -71,8 +72,6 @@ export function TextOptions({
     </>
   );
 }
-
-const RING_SIZE = 36;
 
 const useStyles = createThemedStyles(theme =>
   StyleSheet.create({

@@ -3,17 +3,20 @@ import {StatusBar} from 'react-native';
 
 import {ThemeContext} from '../../stylesheets/ThemeContext';
 import {themes} from '../../stylesheets/themes';
+import {ConfirmationProvider} from '../generic/ConfirmationProvider';
 import type {ScreenProps} from '../routes';
 import {PhotoEditor} from './PhotoEditor';
 
-/** The editor is black in every theme. */
+/** The editor is black in every theme, and so is its confirmation. */
 export function PhotoEditorScreen({
   route,
 }: ScreenProps<'PhotoEditor'>): ReactElement {
   return (
     <ThemeContext value={themes.oled}>
       <StatusBar barStyle="light-content" />
-      <PhotoEditor {...route.params} />
+      <ConfirmationProvider>
+        <PhotoEditor {...route.params} />
+      </ConfirmationProvider>
     </ThemeContext>
   );
 }

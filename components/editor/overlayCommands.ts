@@ -3,7 +3,11 @@ import {
   changeTransform,
   type TransformChange,
 } from '../../models/overlayGestures';
-import {TEXT_SIZES, type TextSizeName} from '../../models/overlayText';
+import {
+  getInitialTextSize,
+  TEXT_SIZES,
+  type TextSizeName,
+} from '../../models/overlayText';
 import {
   createOverlay,
   getOverlayTransform,
@@ -16,10 +20,9 @@ const ROTATION_STEP = 15;
 /** Staggers new overlays, so that none hides the one before it. */
 const STAGGER_OFFSETS = [0, 0.1, -0.1, 0.2, -0.2];
 
-const INITIAL_PLACEMENTS = {
-  sticker: {y: 0.4, size: 0.34},
-  text: {y: 0.68, size: TEXT_SIZES.large},
-};
+/** In fractions of the frame's height and of its short edge. */
+const INITIAL_Y = {sticker: 0.4, text: 0.68};
+const INITIAL_STICKER_SIZE = 0.34;
 
 /** The steps that stand in for dragging, pinching and rotating. */
 export const ADJUSTMENTS = {
@@ -45,14 +48,15 @@ export function createCenteredOverlay(
   existingOverlays: readonly Overlay[],
   view: PictureView,
 ): Overlay {
-  const {type} = content;
-  const {y, size} = INITIAL_PLACEMENTS[type];
+  const {type, value} = content;
+  const size =
+    type === 'text' ? getInitialTextSize(value) : INITIAL_STICKER_SIZE;
   const count = existingOverlays.filter(other => other.type === type).length;
   const offset = STAGGER_OFFSETS[count % STAGGER_OFFSETS.length];
   const transform = {
     type,
     x: (type === 'text' ? 0.5 : 0.5 + offset) * view.frame.width,
-    y: (y + offset) * view.frame.height,
+    y: (INITIAL_Y[type] + offset) * view.frame.height,
     size: size * getShortEdge(view),
     rotation: 0,
   };

@@ -50,7 +50,11 @@ export function useViewCapture(): ViewCapture {
               ref={viewRef}
               collapsable={false}
               style={convertToPoints(size)}>
-              {renderContent({onReady: () => resolve(), onError: reject})}
+              {renderContent({
+                // The native view exists only after the current commit is mounted.
+                onReady: () => requestAnimationFrame(() => resolve()),
+                onError: reject,
+              })}
             </View>,
           ),
         );

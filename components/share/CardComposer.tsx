@@ -5,6 +5,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {SessionDetail} from '../../services/database/sessionList';
+import type {ImageFile} from '../../services/device/types';
 import {sizes, spacing} from '../../stylesheets/tokens';
 import {Screen} from '../generic/Screen';
 import {ScrollContent} from '../generic/ScrollContent';
@@ -53,6 +54,12 @@ export function CardComposer({detail}: {detail: SessionDetail}): ReactElement {
     height: Math.max(window.height - occupiedHeight, MIN_PREVIEW_HEIGHT),
   };
 
+  function captureCard(): Promise<ImageFile> {
+    return captureContent(card.layout.sizePx, events => (
+      <ShareCard card={card} {...events} />
+    ));
+  }
+
   function reportPhotoError(error: Error): void {
     console.warn('card photo rejected', error);
     showToast(t('share.photoFailed'), 'error');
@@ -67,11 +74,7 @@ export function CardComposer({detail}: {detail: SessionDetail}): ReactElement {
           footer={
             <CardActions
               isDisabled={photo !== null && photo.id !== readyPhotoId}
-              captureCard={() =>
-                captureContent(card.layout.sizePx, events => (
-                  <ShareCard card={card} {...events} />
-                ))
-              }
+              captureCard={captureCard}
             />
           }>
           <SegmentedControl

@@ -75,13 +75,12 @@ export function ShareCard({
       <View
         style={[
           styles.brand,
-          photo && styles.brandOnPhoto,
+          photo && [styles.brandOnPhoto, {paddingHorizontal: 10 * unit}],
           {
             top: layout.marginTop * unit,
             left: layout.margin * unit,
             gap: 5 * unit,
             paddingVertical: 4 * unit,
-            paddingHorizontal: photo ? 10 * unit : 0,
             borderRadius: 14 * unit,
           },
         ]}>

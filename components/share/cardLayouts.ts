@@ -39,6 +39,6 @@ export const CARD_LAYOUTS: Record<CardLayoutName, CardLayout> = {
     fadeHeight: 110,
     curveHeight: 48,
     textScale: 1,
-    horizon: 0.48,
+    horizon: 0.43,
   },
 };
