@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {createThemedStyles} from '../../stylesheets/ThemeContext';
-import {spacing} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 
@@ -31,7 +30,10 @@ export function ExampleSheet(): ReactElement {
           {cells.map((cell, columnIndex) => (
             <View
               key={cell}
-              style={[styles.cell, columnIndex > 0 && styles.divided]}>
+              style={[
+                styles.cell,
+                columnIndex === 0 ? styles.date : styles.divided,
+              ]}>
               <AppText
                 variant={rowIndex === 0 ? 'secondaryBold' : 'secondary'}
                 color={rowIndex === 0 ? 'text' : 'textMuted'}
@@ -53,7 +55,8 @@ const useStyles = createThemedStyles(theme =>
     row: {flexDirection: 'row'},
     header: {backgroundColor: theme.surfaceMuted},
     body: {borderTopWidth: 1, borderColor: theme.border},
-    cell: {flex: 1, paddingVertical: 10, paddingLeft: spacing.md},
+    cell: {flex: 1, paddingVertical: 10, paddingLeft: 10},
+    date: {flex: 1.2},
     divided: {borderLeftWidth: 1, borderColor: theme.border},
   }),
 );

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {InterpretationGroup} from '../../models/transfer/plan';
 import type {ColumnUnit, Unit} from '../../models/transfer/quantities';
+import {DEFAULT_TIME} from '../../models/transfer/rowSession';
 import {createThemedStyles, useTheme} from '../../stylesheets/ThemeContext';
 import {sizes, spacing} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
@@ -14,12 +15,20 @@ import {SegmentedControl} from '../generic/SegmentedControl';
 import {StarRating} from '../generic/StarRating';
 import {useFormatter} from '../generic/useFormatter';
 
-function InterpretedValue({field, value}: InterpretationGroup): ReactElement {
+function InterpretedValue({
+  field,
+  kind,
+  value,
+}: InterpretationGroup): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
   function formatValue(): string {
     if (value === null) {
       return t('importTargets.notes');
+    }
+    if (kind === 'noTime') {
+      const startAt = `${value}T${DEFAULT_TIME}Z`;
+      return formatter.formatTime({startAt, utcOffsetMin: 0});
     }
     if (typeof value === 'string') {
       return formatter.formatDate(value, 'dayMonthYear');

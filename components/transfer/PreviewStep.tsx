@@ -6,6 +6,7 @@ import {IMPORT_FIELDS, isMeasureField} from '../../models/transfer/fields';
 import {MEASURES} from '../../models/transfer/measures';
 import type {SpotGroup} from '../../models/transfer/spotMatching';
 import {Button} from '../generic/Button';
+import {EmptyState} from '../generic/EmptyState';
 import {ScrollContent} from '../generic/ScrollContent';
 import {ExpandableRows} from './ExpandableRows';
 import {InterpretationCard} from './InterpretationCard';
@@ -74,6 +75,18 @@ export function PreviewStep({
   const {t} = useTranslation();
   const {plan, analysis, answers, file} = state;
   const count = plan.sessions.length;
+  if (count === 0 && plan.rejectedRows.length === 0) {
+    return (
+      <EmptyState
+        title={t('importPreview.nothingNewHeading')}
+        message={t('importPreview.allKnown', {count: plan.duplicateCount})}>
+        <Button
+          label={t('importFile.chooseAnother')}
+          onPress={onChooseAnotherFile}
+        />
+      </EmptyState>
+    );
+  }
   return (
     <ScrollContent
       footer={

@@ -1,3 +1,4 @@
+import Calendar from 'lucide-react-native/icons/calendar';
 import Info from 'lucide-react-native/icons/info';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,9 +12,10 @@ import {spacing} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {Card} from '../generic/Card';
+import {Chip} from '../generic/Chip';
+import {ChipGroup} from '../generic/ChipGroup';
 import {IconText} from '../generic/IconText';
 import {ScrollContent} from '../generic/ScrollContent';
-import {SegmentedControl} from '../generic/SegmentedControl';
 import {StarInput} from '../generic/StarInput';
 import {useFormatter} from '../generic/useFormatter';
 import {ExpandableRows} from './ExpandableRows';
@@ -92,17 +94,22 @@ export function QuestionsStep({
       {undecidedDate !== null && (
         <QuestionCard
           question={t('importQuestions.dateOrder', {text: undecidedDate})}>
-          <SegmentedControl
-            label={t('importTargets.date')}
-            options={DATE_ORDERS.flatMap(order => {
-              const parsed = parseDate(undecidedDate, order);
-              return parsed
-                ? {value: order, label: formatDate(parsed.date, 'dayMonthYear')}
-                : [];
+          <ChipGroup>
+            {DATE_ORDERS.map(dateOrder => {
+              const parsed = parseDate(undecidedDate, dateOrder);
+              return (
+                parsed && (
+                  <Chip
+                    key={dateOrder}
+                    icon={Calendar}
+                    label={formatDate(parsed.date, 'dayMonthYear')}
+                    isSelected={dateOrder === answers.dateOrder}
+                    onPress={() => onAnswer({dateOrder})}
+                  />
+                )
+              );
             })}
-            value={answers.dateOrder}
-            onChange={dateOrder => onAnswer({dateOrder})}
-          />
+          </ChipGroup>
         </QuestionCard>
       )}
       {unratedRowCount > 0 && (

@@ -1,4 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -33,7 +32,6 @@ export function TransferScreen({
               {t('transfer.importMessage')}
             </AppText>
             <Button
-              icon={Download}
               label={t('transfer.importAction')}
               onPress={() => navigation.navigate('Import')}
               style={styles.button}

@@ -41,6 +41,37 @@ describe('parseCsv', () => {
     expect(rows).toHaveLength(2);
   });
 
+  it('keeps the sessions of a file with a title and no header', () => {
+    const {rows} = parseText(
+      'My log\n2024-04-16;Mundaka;4\n2024-04-17;Zarautz;2',
+    );
+
+    expect(rows.map(row => row.cells[1])).toEqual(['Mundaka', 'Zarautz']);
+  });
+
+  it('keeps the rows above a later, wider header', () => {
+    const {rows} = parseText(
+      'Date,Spot\n2023-04-16,Mundaka\nDate,Spot,Rating\n2024-04-17,Zarautz,2',
+    );
+
+    expect(rows.map(row => row.line)).toEqual([2, 3, 4]);
+  });
+
+  it('adds a row of units to the header', () => {
+    const table = parseText('Date,Rating,Height\n,-,[m]\n2024-04-16,4,1.2');
+
+    expect(table).toMatchObject({
+      headers: ['Date', 'Rating', 'Height (m)'],
+      rows: [{line: 3}],
+    });
+  });
+
+  it('drops a NUL character', () => {
+    expect(parseText('Date,Notes\n2024-04-16,a\0b').rows[0].cells[1]).toBe(
+      'ab',
+    );
+  });
+
   it('finds a header whose names are all unknown', () => {
     const {headers} = parseText('Logg\nDato;Sted\n2024-04-16;Hoddevik');
 

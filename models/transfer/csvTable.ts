@@ -1,14 +1,9 @@
 import Papa from 'papaparse';
 
-import {isDate} from './dates';
-import {findHeaderFields} from './headers';
+import {countFilledCells, findLayout} from './csvLayout';
 
 export const MAX_FILE_SIZE_MB = 20;
 export const MAX_ROW_COUNT = 20_000;
-
-const DELIMITERS = [',', ';', '\t'];
-const HEADER_SEARCH_LENGTH = 50_000;
-const HEADER_SEARCH_ROW_COUNT = 30;
 
 export type CsvErrorCode =
   | 'too_large'
@@ -60,64 +55,11 @@ function decodeText(bytes: Uint8Array): string {
   } catch {
     throw new CsvError('not_utf8');
   }
-  // UTF-16 without a byte order mark is valid UTF-8 that is full of NULs.
-  if (text.includes('\0')) {
+  // UTF-16 without a byte order mark is valid UTF-8 with a NUL in every character.
+  if (text.slice(0, 2).includes('\0')) {
     throw new CsvError('not_utf8');
   }
-  return text.replace(/\r\n?/g, '\n');
-}
-
-function countFilledCells(cells: readonly string[]): number {
-  return cells.filter(cell => cell.trim() !== '').length;
-}
-
-interface Layout {
-  delimiter: string;
-  /** The index, among the rows that are not empty, of the header or first session. */
-  firstRowIndex: number;
-  hasHeader: boolean;
-}
-
-/**
- * Picks the delimiter and the row that name the most fields, or else give the
- * most cells. Papa's own guess is misled by a title and by decimal commas.
- */
-function findLayout(text: string): Layout {
-  const candidates = DELIMITERS.flatMap(delimiter =>
-    Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
-      delimiter,
-      newline: '\n',
-      skipEmptyLines: 'greedy',
-    })
-      .data.slice(0, HEADER_SEARCH_ROW_COUNT)
-      .map((cells, firstRowIndex) => {
-        const hasHeader = !cells.some(isDate);
-        const fieldCount = hasHeader
-          ? cells.filter(cell => findHeaderFields(cell).length > 0).length
-          : 0;
-        return {delimiter, firstRowIndex, hasHeader, fieldCount, cells};
-      }),
-  );
-  const firstSession = candidates
-    .filter(row => !row.hasHeader && countFilledCells(row.cells) > 1)
-    .sort((first, second) => first.firstRowIndex - second.firstRowIndex)
-    .at(0);
-  const [header] = candidates
-    .filter(row => row.hasHeader)
-    .sort(
-      (first, second) =>
-        second.fieldCount - first.fieldCount ||
-        countFilledCells(second.cells) - countFilledCells(first.cells),
-    );
-  const isHeaderPlausible =
-    header !== undefined &&
-    (header.fieldCount > 1 ||
-      header.firstRowIndex < (firstSession?.firstRowIndex ?? Infinity));
-  const layout = isHeaderPlausible ? header : (firstSession ?? candidates[0]);
-  if (!layout) {
-    throw new CsvError('no_rows');
-  }
-  return layout;
+  return text.replaceAll('\0', '').replace(/\r\n?/g, '\n');
 }
 
 function parseRows(text: string, delimiter: string, limit: number): CsvRow[] {
@@ -144,16 +86,15 @@ function parseRows(text: string, delimiter: string, limit: number): CsvRow[] {
 export function parseCsv(bytes: Uint8Array): CsvTable {
   assertFileSize(bytes.length);
   const text = decodeText(bytes);
-  const {delimiter, firstRowIndex, hasHeader} = findLayout(text);
-  const firstSessionIndex = firstRowIndex + (hasHeader ? 1 : 0);
-  const allRows = parseRows(text, delimiter, firstSessionIndex + MAX_ROW_COUNT);
-  const rows = allRows.slice(firstSessionIndex);
+  const {delimiter, firstSessionIndex, headers} = findLayout(text);
+  const rows = parseRows(
+    text,
+    delimiter,
+    firstSessionIndex + MAX_ROW_COUNT,
+  ).slice(firstSessionIndex);
   if (rows.length === 0) {
     throw new CsvError('no_rows');
   }
-  const headers = allRows[firstRowIndex].cells.map(cell =>
-    hasHeader ? cell.trim() : '',
-  );
   return {headers, rows};
 }
 

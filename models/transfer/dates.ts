@@ -1,4 +1,4 @@
-import {DAY_MS} from '../localTime';
+import {DAY_MS, MINUTE_MS} from '../localTime';
 import {normalizeCell} from './fields';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
@@ -52,6 +52,7 @@ const TRAILING_TIME_PATTERN =
 // 07:00-09:00 is a start and an end, not a time with an offset.
 const TIME_SPAN_PATTERN = /^[\dh.]+(:\d{2})? ?-/;
 const MAX_DATE_LENGTH = 80;
+const SERIAL_DATE_PATTERN = /^[2-5]\d{4}([.,]\d+)?$/;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const FIRST_TWO_DIGIT_YEAR = 1950;
 
@@ -111,14 +112,7 @@ function buildDate(year: string, month: string, day: string): string | null {
 function parseDay(
   text: string,
   order: DateOrder,
-): {date: string | null; interpretation: ParsedDate['interpretation']} {
-  if (/^[2-5]\d{4}$/.test(text)) {
-    const instant = new Date(SERIAL_EPOCH_MS + Number(text) * DAY_MS);
-    return {
-      date: instant.toISOString().slice(0, 10),
-      interpretation: 'serialDate',
-    };
-  }
+): {date: string | null; interpretation: DateOrder | null} {
   const words = text.match(/[a-z]+/g) ?? [];
   const numbers =
     text.replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3').match(/\d+/g) ?? [];
@@ -150,10 +144,27 @@ function parseDay(
   };
 }
 
+/** Reads a spreadsheet's count of days, whose fraction is the time of day. */
+function parseSerialDate(text: string): ParsedDate {
+  const dayCount = Number(text.replace(',', '.'));
+  const elapsedMs = Math.round((dayCount * DAY_MS) / MINUTE_MS) * MINUTE_MS;
+  const isoText = new Date(SERIAL_EPOCH_MS + elapsedMs).toISOString();
+  return {
+    date: isoText.slice(0, 10),
+    clock: Number.isInteger(dayCount)
+      ? null
+      : {time: isoText.slice(11, 19), utcOffset: null},
+    interpretation: 'serialDate',
+  };
+}
+
 /** Parses a date with an optional time. `order` applies to forms such as 03/04/2021. */
 export function parseDate(text: string, order: DateOrder): ParsedDate | null {
   if (text.length > MAX_DATE_LENGTH) {
     return null;
+  }
+  if (SERIAL_DATE_PATTERN.test(text)) {
+    return parseSerialDate(text);
   }
   // Adding the seconds keeps an ISO 8601 offset from matching TIME_SPAN_PATTERN.
   const normalizedText = normalizeCell(text).replace(

@@ -35,7 +35,7 @@ export type ColumnTarget = ImportField | 'appendToNotes' | 'ignore';
 /** The target of each column, by index. A field appears at most once. */
 export type ColumnMapping = readonly ColumnTarget[];
 
-const EMPTY_PATTERN = /^(n\/?a|#n\/a|null|[-–—]+|\?+)?$/i;
+const EMPTY_PATTERN = /^(n\/?a|#n\/a|nan|null|[-–—]+|\?+)?$/i;
 
 export function isMeasureField(target: ColumnTarget): target is MeasureField {
   return MEASURE_FIELDS.some(field => field === target);

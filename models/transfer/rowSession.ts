@@ -15,7 +15,7 @@ import {CONDITION_MEASURES} from './fields';
 import type {RowValues} from './rowValues';
 import type {SessionData} from './sessionData';
 
-const DEFAULT_TIME = '12:00';
+export const DEFAULT_TIME = '12:00';
 
 function resolveStart(
   {date, clock}: RowValues,

@@ -1,6 +1,6 @@
 // Parses the cells of one row.
 import type {TideTrend} from '../conditions';
-import {cleanText, countCharacters} from '../text';
+import {countCharacters} from '../text';
 import {LIMITS} from '../validation';
 import type {ColumnUnits} from './analysis';
 import {parseDate, parseTime} from './dates';
@@ -74,9 +74,7 @@ function buildNotes(
       ? [header === '' ? text : `${header}: ${text}`]
       : [];
   });
-  return cleanText(
-    [texts.notes, ...appendedLines].filter(line => line !== '').join('\n'),
-  );
+  return [texts.notes, ...appendedLines].filter(line => line !== '').join('\n');
 }
 
 /** An optional value that cannot be read is kept in the notes. */

@@ -1,4 +1,4 @@
-import {format} from 'date-fns/format';
+import {lightFormat} from 'date-fns/lightFormat';
 import {formatCsvHeader, formatCsvRows} from '../../models/transfer/csvExport';
 import type {DecimalSeparator} from '../../models/transfer/csvExport';
 import type {Api} from '../api/client';
@@ -21,7 +21,7 @@ export interface ExportOptions {
 }
 
 function getFileName(now: Date, extension: string): string {
-  return `glassoff-${format(now, 'yyyy-MM-dd')}.${extension}`;
+  return `glassoff-${lightFormat(now, 'yyyy-MM-dd')}.${extension}`;
 }
 
 /** Returns every session, newest first, as one snapshot. */

@@ -143,16 +143,19 @@ describe('rows', () => {
     expect(rejectedRows).toMatchObject([{reason: 'too_long', field: 'notes'}]);
   });
 
-  it.each(['NA', 'n/a', '--', '—', '?'])('reads %s as empty', async marker => {
-    const csv = `${HEADER}2024-04-16,Mundaka,4,${marker},${marker}\n2024-04-17,Mundaka,4,3,Fun`;
+  it.each(['NA', 'n/a', '--', '—', '?', 'NaN'])(
+    'reads %s as empty',
+    async marker => {
+      const csv = `${HEADER}2024-04-16,Mundaka,4,${marker},${marker}\n2024-04-17,Mundaka,4,3,Fun`;
 
-    const {sessions} = await planCsv(database, csv);
+      const {sessions} = await planCsv(database, csv);
 
-    expect(sessions[0].values).toMatchObject({
-      waveHeightFt: undefined,
-      notes: '',
-    });
-  });
+      expect(sessions[0].values).toMatchObject({
+        waveHeightFt: undefined,
+        notes: '',
+      });
+    },
+  );
 
   it('appends unmapped columns and unreadable values to the notes', async () => {
     const csv =
