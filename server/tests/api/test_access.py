@@ -2,16 +2,14 @@
 
 import re
 from collections.abc import Callable, Iterator
-from io import BytesIO
 from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from httpx2 import Response
-from PIL import Image
 
 from glassoff.main import app
 from tests.support.accounts import Account
+from tests.support.media import create_media, post_media
 from tests.support.records import (
     Json,
     create_board,
@@ -39,13 +37,6 @@ WRITE_BODY = {"name": "Taken", "stars": 1, "themeId": "oled", "password": "anoth
 Journal = dict[str, str]
 
 
-def upload_photo(client: TestClient, **fields: str) -> Response:
-    photo = BytesIO()
-    Image.new("RGB", (8, 8)).save(photo, "JPEG")
-    files = {"file": ("photo.jpg", photo.getvalue(), "image/jpeg")}
-    return client.post("/media", data={"id": str(uuid4()), **fields}, files=files)
-
-
 def read_account(client: TestClient) -> list[Json]:
     paths = ["/account", "/sync", "/sessions", "/boards", "/spots", "/media"]
     return [client.get(path).raise_for_status().json() for path in paths]
@@ -56,7 +47,7 @@ def journal(client: TestClient) -> Iterator[Journal]:
     """One record of each entity by path parameter. The test fails if any of it changes."""
     board, spot = create_board(client, name=PRIVATE_TEXT), create_spot(client, name=PRIVATE_TEXT)
     session = create_session(client, boardId=board["id"], spotId=spot["id"], notes=PRIVATE_TEXT)
-    media = upload_photo(client, sessionId=session["id"]).raise_for_status().json()
+    media = create_media(client, sessionId=session["id"])
     before = read_account(client)
     yield {
         "board_id": board["id"],
@@ -132,6 +123,4 @@ def test_patch_that_names_another_owners_record_is_a_404(
 def test_upload_that_names_another_owners_record_is_a_404(
     other_client: TestClient, journal: Journal, field: str, target: str
 ) -> None:
-    fields = {"sessionId": create_session(other_client)["id"], field: journal[target]}
-
-    assert upload_photo(other_client, **fields).status_code == 404
+    assert post_media(other_client, **{field: journal[target]}).status_code == 404
