@@ -26,7 +26,10 @@ interface VideoPageProps {
 function Playback({
   video,
   label,
-}: Pick<VideoPageProps, 'video' | 'label'>): ReactElement {
+  poster,
+}: Pick<VideoPageProps, 'video' | 'label'> & {
+  poster: ReactElement;
+}): ReactElement {
   const {api} = useAccount();
   const {files, VideoPlayer} = useDeviceServices();
   const isFocused = useIsFocused();
@@ -43,17 +46,21 @@ function Playback({
 
   if (status === 'failed' || (status === 'loading' && isUnreachable)) {
     return (
-      <MediaFileStatus
-        file={{
-          status: isUnreachable ? 'offline' : 'failed',
-          progress: 0,
-          retry: () => setStatus('loading'),
-        }}
-      />
+      <>
+        {poster}
+        <MediaFileStatus
+          file={{
+            status: isUnreachable ? 'offline' : 'failed',
+            progress: 0,
+            retry: () => setStatus('loading'),
+          }}
+        />
+      </>
     );
   }
   return (
     <>
+      {status === 'loading' && poster}
       <VideoPlayer
         {...source}
         isPaused={!isFocused}
@@ -92,10 +99,16 @@ export function VideoPage({
   // Some pickers report no dimensions.
   const posterSize =
     video.width > 0 && video.height > 0 ? fitInside(video, area) : area;
+  const poster = (
+    <MediaPicture item={video} hasDuration={false} style={posterSize} />
+  );
   return (
     <View style={[styles.area, area, {marginTop: insets.top}]}>
-      <MediaPicture item={video} hasDuration={false} style={posterSize} />
-      {isActive && <Playback video={video} label={label} />}
+      {isActive ? (
+        <Playback video={video} label={label} poster={poster} />
+      ) : (
+        poster
+      )}
     </View>
   );
 }

@@ -9,6 +9,8 @@ from glassoff.errors import ApiError
 from glassoff.media.schemas import MediaKind
 
 MAX_PIXEL_COUNT = 40_000_000
+# The longest edge that a JPEG can have.
+MAX_EDGE_PX = 65_500
 THUMBNAIL_EDGE_PX = 1024
 THUMBNAIL_QUALITY = 80
 
@@ -30,7 +32,8 @@ class UnsupportedMediaError(ApiError):
 
 class TooManyPixelsError(ApiError):
     def __init__(self) -> None:
-        super().__init__(422, "too_many_pixels", f"file must have at most {MAX_PIXEL_COUNT} pixels")
+        message = f"file must have at most {MAX_PIXEL_COUNT} pixels, and {MAX_EDGE_PX} on an edge"
+        super().__init__(422, "too_many_pixels", message)
 
 
 def check_size(path: Path, max_size_bytes: int) -> None:
@@ -39,7 +42,7 @@ def check_size(path: Path, max_size_bytes: int) -> None:
 
 
 def check_pixel_count(width: int, height: int) -> None:
-    if width * height > MAX_PIXEL_COUNT:
+    if width * height > MAX_PIXEL_COUNT or max(width, height) > MAX_EDGE_PX:
         raise TooManyPixelsError
 
 

@@ -1,5 +1,6 @@
 """Checks an uploaded photo, and leaves it as an upright JPEG without a location."""
 
+import struct
 from pathlib import Path
 
 from PIL import ExifTags, Image, ImageOps
@@ -43,7 +44,8 @@ def decode_photo(path: Path) -> tuple[Image.Image, bool]:
             return image, is_conversion_needed
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError from error
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow reports damaged pixels and damaged EXIF data with each of these.
+    except (OSError, SyntaxError, ValueError, TypeError, IndexError, struct.error) as error:
         raise UnsupportedMediaError from error
 
 

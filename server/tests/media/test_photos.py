@@ -1,10 +1,14 @@
+from contextlib import suppress
 from io import BytesIO
+from pathlib import Path
 
 import pytest
 from fastapi.testclient import TestClient
 from PIL import Image
 
-from glassoff.media.photos import MAX_PHOTO_BYTES
+from glassoff.errors import ApiError
+from glassoff.media.photos import MAX_PHOTO_BYTES, process_photo
+from glassoff.media.storage import MediaFiles
 from tests.support.accounts import Account
 from tests.support.media import (
     create_media,
@@ -65,10 +69,10 @@ def test_unsupported_content_is_415_and_leaves_no_file(
     assert list_stored_files(account.id) == []
 
 
-@pytest.mark.parametrize("edge_px", [7_000, 14_000])
-def test_photo_with_too_many_pixels_is_422(client: TestClient, edge_px: int) -> None:
+@pytest.mark.parametrize("size", [(7_000, 7_000), (14_000, 14_000), (70_000, 2)])
+def test_photo_with_too_many_pixels_is_422(client: TestClient, size: tuple[int, int]) -> None:
     output = BytesIO()
-    Image.new("1", (edge_px, edge_px)).save(output, "PNG")
+    Image.new("1", size).save(output, "PNG")
     response = post_media(client, output.getvalue())
     assert (response.status_code, response.json()["code"]) == (422, "too_many_pixels")
 
@@ -77,3 +81,22 @@ def test_photo_with_too_many_pixels_is_422(client: TestClient, edge_px: int) -> 
 def test_photo_size_limit(client: TestClient, excess_bytes: int, expected_status: int) -> None:
     photo = create_photo().ljust(MAX_PHOTO_BYTES + excess_bytes, b"\0")
     assert post_media(client, photo).status_code == expected_status
+
+
+@pytest.mark.parametrize("mode", ["1", "P", "LA", "RGBA", "I;16"])
+def test_png_of_any_color_mode_gets_a_thumbnail(client: TestClient, mode: str) -> None:
+    output = BytesIO()
+    Image.new(mode, (5000, 100)).save(output, "PNG")
+    record = create_media(client, output.getvalue())
+    assert download_image(client, record, "thumbnail").width == 1024
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+@pytest.mark.parametrize("value", [0, 2, 255])
+def test_damaged_header_byte_is_tolerated_or_refused(tmp_path: Path, value: int) -> None:
+    photo = create_camera_photo((64, 48))
+    files = MediaFiles(tmp_path / "file", tmp_path / "thumbnail")
+    for index in range(200):
+        files.file.write_bytes(photo[:index] + bytes([value]) + photo[index + 1 :])
+        with suppress(ApiError):
+            assert process_photo(files).kind == "photo"
