@@ -1,8 +1,8 @@
-import {and, count, eq, notInArray, sql} from 'drizzle-orm';
+import {and, count, eq, inArray, notInArray, sql} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import {splitIntoBatches} from './batches';
 import type {Queryable, Transaction} from './database';
-import {outbox} from './schema';
+import {boards, outbox, spots} from './schema';
 import type {OutboxState, Rejection, SyncedEntity} from './schema';
 
 /** A 'bulk' write, such as an import, is sent after every 'interactive' one. */
@@ -15,20 +15,25 @@ export type PushOutcome =
   | {state: 'deferred' | 'awaitingParent'}
   | {state: 'rejected'; rejection: Rejection};
 
-const PRIORITIES = {parent: 0, interactive: 1, bulk: 2};
+const PRIORITIES = {
+  earlyDelete: -1,
+  parent: 0,
+  interactive: 1,
+  bulk: 2,
+  lateDelete: 3,
+};
 
 function matchKey({entity, entityId}: OutboxKey): SQL | undefined {
   return and(eq(outbox.entity, entity), eq(outbox.entityId, entityId));
 }
 
-export async function enqueueWrites(
+async function upsertEntries(
   transaction: Transaction,
   entity: SyncedEntity,
   entityIds: readonly string[],
-  writePriority: WritePriority = 'interactive',
+  priority: number,
+  priorityIfQueued: number | SQL = priority,
 ): Promise<void> {
-  const isParent = entity === 'board' || entity === 'spot';
-  const priority = PRIORITIES[isParent ? 'parent' : writePriority];
   for (const batch of splitIntoBatches(entityIds)) {
     await transaction.orm
       .insert(outbox)
@@ -37,7 +42,7 @@ export async function enqueueWrites(
         target: [outbox.entity, outbox.entityId],
         set: {
           revision: sql`${outbox.revision} + 1`,
-          priority: sql`min(${outbox.priority}, ${priority})`,
+          priority: priorityIfQueued,
           state: 'ready',
           failureCount: 0,
           rejection: null,
@@ -45,6 +50,63 @@ export async function enqueueWrites(
       });
     transaction.markChanged('outbox');
   }
+}
+
+/**
+ * A deleted board or spot follows any unsent sessions, because the server would
+ * restore it for a session whose old version still references it. Without any, it goes
+ * first, which frees its name for a new spot.
+ */
+async function enqueueParents(
+  transaction: Transaction,
+  entity: 'board' | 'spot',
+  entityIds: readonly string[],
+): Promise<void> {
+  const {orm} = transaction;
+  const table = entity === 'board' ? boards : spots;
+  const deletedRows = await orm
+    .select({id: table.id})
+    .from(table)
+    .where(eq(table.deleted, true));
+  const deletedIds = new Set(deletedRows.map(row => row.id));
+  const sessionEntry = await orm
+    .select()
+    .from(outbox)
+    .where(eq(outbox.entity, 'session'))
+    .limit(1)
+    .get();
+  await upsertEntries(
+    transaction,
+    entity,
+    entityIds.filter(id => !deletedIds.has(id)),
+    PRIORITIES.parent,
+  );
+  await upsertEntries(
+    transaction,
+    entity,
+    entityIds.filter(id => deletedIds.has(id)),
+    sessionEntry ? PRIORITIES.lateDelete : PRIORITIES.earlyDelete,
+  );
+}
+
+/** Call it after the rows have been written. Boards and spots ignore `writePriority`. */
+export function enqueueWrites(
+  transaction: Transaction,
+  entity: SyncedEntity,
+  entityIds: readonly string[],
+  writePriority: WritePriority = 'interactive',
+): Promise<void> {
+  if (entity === 'board' || entity === 'spot') {
+    return enqueueParents(transaction, entity, entityIds);
+  }
+  const priority = PRIORITIES[writePriority];
+  return upsertEntries(
+    transaction,
+    entity,
+    entityIds,
+    priority,
+    sql`min(${outbox.priority}, ${priority})`,
+  );
 }
 
 /** Returns up to `limit` ready entries that share the most urgent priority. */
@@ -98,12 +160,20 @@ export async function releaseEntries(
   return releasedEntries.length;
 }
 
-export async function removeEntry(
+export async function removeEntries(
   transaction: Transaction,
-  key: OutboxKey,
+  entity: SyncedEntity,
+  entityIds: readonly string[],
 ): Promise<void> {
-  await transaction.orm.delete(outbox).where(matchKey(key));
-  transaction.markChanged('outbox');
+  for (const batch of splitIntoBatches(entityIds)) {
+    const removedEntries = await transaction.orm
+      .delete(outbox)
+      .where(and(eq(outbox.entity, entity), inArray(outbox.entityId, batch)))
+      .returning({entityId: outbox.entityId});
+    if (removedEntries.length > 0) {
+      transaction.markChanged('outbox');
+    }
+  }
 }
 
 export function getEntry(

@@ -15,14 +15,15 @@ export async function enqueueEverything(
       .from(tombstones)
       .where(eq(tombstones.entity, entity));
   const queries: [SyncedEntity, Promise<{id: string}[]>][] = [
+    ['session', selectTombstones('session')],
+    ['media', selectTombstones('media')],
+    ['session', orm.select({id: sessions.id}).from(sessions)],
+    // Last, because the priority of a deleted parent depends on the queued sessions.
     [
       'spot',
       orm.select({id: spots.id}).from(spots).where(eq(spots.builtIn, false)),
     ],
     ['board', orm.select({id: boards.id}).from(boards)],
-    ['session', selectTombstones('session')],
-    ['media', selectTombstones('media')],
-    ['session', orm.select({id: sessions.id}).from(sessions)],
   ];
   for (const [entity, query] of queries) {
     const ids = (await query).map(row => row.id);

@@ -7,7 +7,7 @@ import {
   deleteBoard,
   listBoards,
 } from '../../services/database/boards';
-import {createSpot} from '../../services/database/customSpots';
+import {createSpot, deleteSpot} from '../../services/database/customSpots';
 import {getSession, hasSessions} from '../../services/database/sessionList';
 import {
   chooseNotes,
@@ -149,6 +149,36 @@ it('restores, as retired, a deleted board that another device has used', async (
   expect(await listBoards(phone)).toMatchObject([
     {id: boardId, retired: true, sessionCount: 1},
   ]);
+});
+
+it('deletes a board and a spot together with the only session that used them', async () => {
+  const boardId = await createBoard(phone, {
+    name: 'Twin',
+    type: 'fish',
+    lengthIn: 70,
+  });
+  const spotId = await createSpot(phone, REEF);
+  const session = await logSession(phone, {boardId, spotId});
+  await synchronize(phone);
+  await deleteSession(phone, session.id);
+  await deleteBoard(phone, boardId);
+  await deleteSpot(phone, spotId);
+  await synchronize(phone);
+
+  expect([
+    ...(await listBoards(phone)),
+    ...(await listCustomSpots(phone)),
+  ]).toEqual([]);
+});
+
+it('lets a new spot take the name of one that was just deleted', async () => {
+  const spotId = await createSpot(phone, REEF);
+  await synchronize(phone);
+  await deleteSpot(phone, spotId);
+  await createSpot(phone, REEF);
+  await synchronize(phone);
+
+  expect(await listCustomSpots(phone)).toMatchObject([{name: 'Reef'}]);
 });
 
 it('gives the second of two spots with one name a suffix, and both a station', async () => {
