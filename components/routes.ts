@@ -4,6 +4,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Coordinates} from '../models/geo';
 import type {PhotoEdit} from '../models/media';
 import type {Attachment} from '../models/mediaDraft';
+import type {Spot} from '../models/spot';
 import type {SessionFilter} from '../services/database/sessionFilter';
 
 export type TabParamList = {
@@ -31,13 +32,16 @@ export type RootStackParamList = {
     | undefined;
   SessionDetail: {sessionId: string};
   SessionList: {title: string; filter: SessionFilter};
-  SpotPicker: {returnTo: SpotRequester; query?: string};
+  /** `importSpots` are an import's custom spots, which may not be stored yet. */
+  SpotPicker: {returnTo: SpotRequester; query?: string; importSpots?: Spot[]};
   SpotEditor:
     | {
         spotId?: string;
         name?: string;
         coordinates?: Coordinates;
         returnTo?: SpotRequester;
+        /** With it, the new spot is not stored but returned to Import as `placedSpot`. */
+        importSpots?: Spot[];
       }
     | undefined;
   /** Swipes through the session's media, or through the whole Gallery without `sessionId`. */
@@ -53,7 +57,7 @@ export type RootStackParamList = {
   BoardEditor: {boardId: string} | undefined;
   CustomSpots: undefined;
   Transfer: undefined;
-  Import: {pickedSpotId?: string} | undefined;
+  Import: {pickedSpotId?: string; placedSpot?: Spot} | undefined;
   Account: undefined;
   About: undefined;
   Licenses: undefined;

@@ -9,6 +9,7 @@ import {LIMITS, spotValuesSchema} from '../../models/validation';
 import {createSpot, updateSpot} from '../../services/database/customSpots';
 import {DuplicateNameError} from '../../services/database/errors';
 import {getSpot} from '../../services/database/spots';
+import {buildUnsavedSpot} from '../../services/transfer/unsavedSpot';
 import {useAccount} from '../generic/AccountContext';
 import {Button} from '../generic/Button';
 import {FormTextField} from '../generic/FormTextField';
@@ -62,6 +63,16 @@ function SpotEditor({
 
   async function saveSpot(values: SpotValues): Promise<void> {
     try {
+      if (params?.importSpots) {
+        const placedSpot = await buildUnsavedSpot(
+          database,
+          values,
+          params.importSpots,
+        );
+        allowExit();
+        navigation.popTo('Import', {placedSpot}, {merge: true});
+        return;
+      }
       if (openedSpot) {
         await updateSpot(database, openedSpot, values);
       }

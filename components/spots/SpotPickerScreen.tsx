@@ -45,7 +45,7 @@ export function SpotPickerScreen({
   route,
   navigation,
 }: ScreenProps<'SpotPicker'>): ReactElement {
-  const {returnTo, query: initialQuery = ''} = route.params;
+  const {returnTo, query: initialQuery = '', importSpots} = route.params;
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const {permissions} = useDeviceServices();
@@ -67,7 +67,13 @@ export function SpotPickerScreen({
     if (!spots || !sessionCounts) {
       return undefined;
     }
-    const rankedSpots = rankSpots(searchSpots(spots, name), position);
+    const spotsById = new Map(
+      [...(importSpots ?? []), ...spots].map(spot => [spot.id, spot]),
+    );
+    const rankedSpots = rankSpots(
+      searchSpots([...spotsById.values()], name),
+      position,
+    );
     if (name !== '') {
       return buildSection(t('spotPicker.results'), rankedSpots, sessionCounts);
     }
@@ -81,7 +87,7 @@ export function SpotPickerScreen({
       ...buildSection(t('spotPicker.yourSpots'), ownSpots, sessionCounts),
       ...buildSection(t('spotPicker.alphabetical'), rankedSpots, sessionCounts),
     ];
-  }, [spots, sessionCounts, name, position, t]);
+  }, [spots, importSpots, sessionCounts, name, position, t]);
 
   return (
     <Screen>
@@ -121,7 +127,11 @@ export function SpotPickerScreen({
                 }
                 hasChevron={false}
                 onPress={() =>
-                  navigation.navigate('SpotEditor', {name, returnTo})
+                  navigation.navigate('SpotEditor', {
+                    name,
+                    returnTo,
+                    importSpots,
+                  })
                 }
               />
             </RowGroup>

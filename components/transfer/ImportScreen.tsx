@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Spot} from '../../models/spot';
+import {listImportSpots} from '../../models/transfer/analysis';
 import type {SpotGroup} from '../../models/transfer/spotMatching';
 import {Screen} from '../generic/Screen';
 import {StackHeader} from '../generic/StackHeader';
@@ -27,7 +28,11 @@ export function ImportScreen(screenProps: ScreenProps<'Import'>): ReactElement {
       flow.changeAnswers({spots: new Map(state.answers.spots).set(key, spot)});
     }
   }
-  const requestSpot = useSpotRequest(screenProps, assignSpot);
+  const requestSpot = useSpotRequest(
+    screenProps,
+    'analysis' in state ? listImportSpots(state.analysis, state.answers) : [],
+    assignSpot,
+  );
 
   function renderStep(): ReactElement {
     const answerProps = {

@@ -17,9 +17,11 @@ import {useFormatter} from '../generic/useFormatter';
 
 const SHOWN_NAME_COUNT = 8;
 
-function listNames(records: ReadonlySet<{name: string}>): string {
+function listNames(records: ReadonlyMap<string, {name: string}>): string {
   return joinDetails([
-    ...[...records].slice(0, SHOWN_NAME_COUNT).map(record => record.name),
+    ...[...records.values()]
+      .slice(0, SHOWN_NAME_COUNT)
+      .map(record => record.name),
     records.size > SHOWN_NAME_COUNT && '…',
   ]);
 }

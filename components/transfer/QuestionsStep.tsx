@@ -145,9 +145,11 @@ export function QuestionsStep({
               />
             )}
           />
-          <AppText variant="secondary" color="textMuted">
-            {t('importQuestions.spotHint')}
-          </AppText>
+          {hasSpotColumn && (
+            <AppText variant="secondary" color="textMuted">
+              {t('importQuestions.spotHint')}
+            </AppText>
+          )}
         </Section>
       )}
     </ScrollContent>

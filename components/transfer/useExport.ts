@@ -11,7 +11,6 @@ import {useAccount} from '../generic/AccountContext';
 import {useConfirmation} from '../generic/ConfirmationProvider';
 import {useDeviceServices} from '../generic/DeviceServicesContext';
 import {useFormatter} from '../generic/useFormatter';
-import {describeApiError} from '../onboarding/describeApiError';
 
 export type ExportFormat = 'csv' | 'zip';
 
@@ -38,7 +37,10 @@ export function useExport(): ExportControls {
 
   function describeError(error: unknown): string {
     if (error instanceof ApiError) {
-      return describeApiError(t, error);
+      // A download has no response body, and so no error code.
+      return error.status === 401
+        ? t('accountErrors.signInRequired')
+        : t('accountErrors.serverFailed');
     }
     return error instanceof TransferError
       ? t('transfer.exportInterrupted')

@@ -2,39 +2,43 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 
 import type {Spot} from '../../models/spot';
 import type {SpotGroup} from '../../models/transfer/spotMatching';
-import {getSpot} from '../../services/database/spots';
+import {listSpots} from '../../services/database/spots';
 import {useDatabaseQuery} from '../generic/useDatabaseQuery';
 import type {ScreenProps} from '../routes';
 
 /** Returns the function that opens the spot picker for a group of rows. */
 export function useSpotRequest(
-  {navigation, route}: ScreenProps<'Import'>,
+  {navigation, route: {params}}: ScreenProps<'Import'>,
+  importSpots: Spot[],
   onPick: (group: SpotGroup, spot: Spot) => void,
 ): (group: SpotGroup) => void {
   const requestedGroup = useRef<SpotGroup | null>(null);
-  const pickedSpotId = route.params?.pickedSpotId;
-  const loadedSpot = useDatabaseQuery({
-    key: ['pickedSpot', pickedSpotId],
+  const storedSpots = useDatabaseQuery({
+    key: ['spots'],
     entities: ['spot'],
-    read: async database =>
-      pickedSpotId ? getSpot(database, pickedSpotId) : null,
+    read: listSpots,
   });
-  // The query keeps the previous pick until the next one has loaded.
-  const pickedSpot = loadedSpot?.id === pickedSpotId ? loadedSpot : null;
+  const isPicked = ({id}: Spot): boolean => id === params?.pickedSpotId;
+  const pickedSpot =
+    params?.placedSpot ??
+    storedSpots?.find(isPicked) ??
+    importSpots.find(isPicked);
   const acceptSpot = useEffectEvent((spot: Spot) => {
-    navigation.setParams({pickedSpotId: undefined});
-    if (requestedGroup.current) {
-      onPick(requestedGroup.current, spot);
+    const group = requestedGroup.current;
+    requestedGroup.current = null;
+    navigation.setParams({pickedSpotId: undefined, placedSpot: undefined});
+    if (group) {
+      onPick(group, spot);
     }
   });
-  useEffect(() => {
-    if (pickedSpot) {
-      acceptSpot(pickedSpot);
-    }
-  }, [pickedSpot]);
+  useEffect(() => pickedSpot && acceptSpot(pickedSpot), [pickedSpot]);
 
   return group => {
     requestedGroup.current = group;
-    navigation.navigate('SpotPicker', {returnTo: 'Import', query: group.name});
+    navigation.navigate('SpotPicker', {
+      returnTo: 'Import',
+      query: group.name,
+      importSpots,
+    });
   };
 }

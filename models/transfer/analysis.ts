@@ -138,6 +138,16 @@ export function getGroupSpot(
   );
 }
 
+/** Returns the custom spots that the rows are at, stored or not. */
+export function listImportSpots(
+  analysis: ImportAnalysis,
+  answers: ImportAnswers,
+): Spot[] {
+  return analysis.spotGroups
+    .flatMap(group => getGroupSpot(group, answers) ?? [])
+    .filter(spot => !spot.builtIn);
+}
+
 export function hasQuestions(analysis: ImportAnalysis): boolean {
   return (
     (analysis.dates.order === null && analysis.rows.length > 0) ||

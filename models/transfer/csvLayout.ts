@@ -75,13 +75,17 @@ function findFirstRow(rows: readonly Candidate[]): Candidate | undefined {
   return header.fieldCount > 1 || isAboveSessions ? header : firstSession;
 }
 
+function isUnitName(name: string): boolean {
+  return findUnit(name) !== undefined || /^(s|sec|deg|°)$/.test(name);
+}
+
 /** Returns the unit in each cell of a row such as ",-,[m]", or null for any other row. */
 function parseUnitRow(row: Candidate | undefined): string[] | null {
   const names = (row?.cells ?? []).map(cell =>
     normalizeCell(cell).replace(/^[([-]|[)\]]$/g, ''),
   );
   const filledNames = names.filter(name => name !== '');
-  return filledNames.length > 0 && filledNames.every(findUnit) ? names : null;
+  return filledNames.length > 0 && filledNames.every(isUnitName) ? names : null;
 }
 
 export function findLayout(text: string): CsvLayout {

@@ -32,8 +32,9 @@ export interface ImportPlan {
   sessions: PlannedSession[];
   duplicateCount: number;
   rejectedRows: RejectedRow[];
-  newSpots: Set<Spot>;
-  newBoards: Set<Board>;
+  /** Both by provisional id. */
+  newSpots: Map<string, Spot>;
+  newBoards: Map<string, Board>;
   interpretations: Map<string, InterpretationGroup>;
 }
 
@@ -78,8 +79,8 @@ export function createImportPlanner(
     sessions: [],
     duplicateCount: analysis.recognizedSessionIds.size,
     rejectedRows: [],
-    newSpots: new Set(),
-    newBoards: new Set(),
+    newSpots: new Map(),
+    newBoards: new Map(),
     interpretations: new Map(),
   };
 
@@ -90,10 +91,10 @@ export function createImportPlanner(
   ): void {
     const board = matchBoard(row);
     if (board && !storedIds.has(board.id)) {
-      plan.newBoards.add(board);
+      plan.newBoards.set(board.id, board);
     }
     if (!storedIds.has(spot.id)) {
-      plan.newSpots.add(spot);
+      plan.newSpots.set(spot.id, spot);
     }
     plan.sessions.push({
       values: {...values, boardId: board?.id},

@@ -1,4 +1,4 @@
-import {getSpotNameKey, type Spot} from '../spot';
+import {getSpotNameKey, type Spot, type SpotValues} from '../spot';
 import {findSpotAtPosition} from '../spotSearch';
 import type {SessionData} from './sessionData';
 import {getNameKey, type SourceRow} from './sourceRows';
@@ -11,6 +11,19 @@ export interface SpotGroup {
   rowCount: number;
   /** Exactly one is a match; none or several need the surfer's answer. */
   candidates: Spot[];
+}
+
+export function buildCustomSpot(
+  values: SpotValues & Pick<Spot, 'id' | 'timeZone'>,
+): Spot {
+  return {
+    ...values,
+    builtIn: false,
+    tideStationId: null,
+    aliases: [],
+    region: null,
+    countryCode: null,
+  };
 }
 
 function indexSpots(
@@ -52,14 +65,7 @@ export function matchSpots(
     if (namesake) {
       return findSpotAtPosition([namesake], exported) ? [namesake] : [];
     }
-    const newSpot: Spot = {
-      ...exported,
-      builtIn: false,
-      tideStationId: null,
-      aliases: [],
-      region: null,
-      countryCode: null,
-    };
+    const newSpot = buildCustomSpot(exported);
     customSpotsByName.set(getSpotNameKey(newSpot.name), newSpot);
     return [newSpot];
   }

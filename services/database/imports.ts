@@ -43,14 +43,14 @@ async function createSpotsAndBoards(
   {newSpots, newBoards}: ImportPlan,
 ): Promise<Map<string, string>> {
   const createdIds = new Map<string, string>();
-  for (const spot of newSpots) {
+  for (const spot of newSpots.values()) {
     const entityId = await createSpot(transaction, spot);
     createdIds.set(spot.id, entityId);
     await transaction.orm
       .insert(importedRecords)
       .values({batchId, entity: 'spot', entityId});
   }
-  for (const board of newBoards) {
+  for (const board of newBoards.values()) {
     const entityId = await createBoard(transaction, board);
     createdIds.set(board.id, entityId);
     if (board.retired) {

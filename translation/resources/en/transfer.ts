@@ -120,7 +120,7 @@ export const importQuestions = {
 export const importPreview = {
   heading: 'Ready to import',
   nothingNewHeading: 'Nothing new to import',
-  message: 'No session is added until you confirm.',
+  message: 'Nothing is saved until you confirm.',
   allKnown_one: 'The session in this file is already in your journal.',
   allKnown_other:
     'All {{count, number}} sessions in this file are already in your journal.',
