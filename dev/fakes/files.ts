@@ -45,12 +45,6 @@ export async function createFileStorage(): Promise<BrowserFileStorage> {
     deleteFile,
     exists: async path =>
       urisByPath.has(path) || listDescendants(path).length > 0,
-    async listDirectory(path) {
-      const names = listDescendants(path).map(storedPath =>
-        storedPath.slice(path.length + 1).replace(/\/.*/, ''),
-      );
-      return [...new Set(names)];
-    },
     async moveToDocuments(uri, path) {
       const file = createNamedFile(getFile(uri), path);
       await cache.put(`/${path}`, new Response(file));

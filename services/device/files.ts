@@ -11,10 +11,6 @@ import type {FileStorage} from './types';
 export const files: FileStorage = {
   resolveUri: path => new File(Paths.document, path).uri,
   exists: async path => Paths.info(Paths.join(Paths.document, path)).exists,
-  async listDirectory(path) {
-    const directory = new Directory(Paths.document, path);
-    return directory.exists ? directory.list().map(entry => entry.name) : [];
-  },
   async moveToDocuments(uri, path) {
     const destination = new File(Paths.document, path);
     destination.parentDirectory.create({intermediates: true, idempotent: true});

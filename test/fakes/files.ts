@@ -42,10 +42,6 @@ export function createFakeFileStorage(directory: string): FakeFileStorage {
     getTemporaryFileCount: () => listFilePaths(cacheDirectory).length,
     resolveUri: path => pathToFileURL(resolvePath(path)).href,
     exists: async path => fs.existsSync(resolvePath(path)),
-    listDirectory: async path =>
-      fs.existsSync(resolvePath(path))
-        ? [...fs.readdirSync(resolvePath(path))]
-        : [],
     async moveToDocuments(uri, path) {
       fs.mkdirSync(dirname(resolvePath(path)), {recursive: true});
       fs.renameSync(fileURLToPath(uri), resolvePath(path));

@@ -40,8 +40,6 @@ export interface FileStorage {
   /** Returns a URI for display and for any parameter named `uri`. */
   resolveUri(path: string): string;
   exists(path: string): Promise<boolean>;
-  /** Returns the names of the files and directories in `path`; none if it is missing. */
-  listDirectory(path: string): Promise<string[]>;
   /** Moves a temporary file to `path`, creating directories and replacing any file there. */
   moveToDocuments(uri: string, path: string): Promise<void>;
   /** Does nothing if the file is missing. */
