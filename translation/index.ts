@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 
 import {createInstance, type i18n} from 'i18next';
 
+import {FALLBACK_LANGUAGE, selectLocale} from '../models/language';
 import {resources} from './resources';
 
 declare module 'i18next' {
@@ -11,8 +12,6 @@ declare module 'i18next' {
   }
 }
 
-const FALLBACK_LANGUAGE = 'en';
-
 /**
  * Creates an instance for the first supported tag of `languageTags`.
  * `language` keeps the tag's region, which formats dates and numbers.
@@ -20,9 +19,7 @@ const FALLBACK_LANGUAGE = 'en';
 export function createTranslator(languageTags: readonly string[]): i18n {
   const translator = createInstance({
     resources,
-    lng:
-      languageTags.find(tag => tag.split('-')[0] in resources) ??
-      FALLBACK_LANGUAGE,
+    lng: selectLocale(languageTags),
     fallbackLng: FALLBACK_LANGUAGE,
     initAsync: false,
     interpolation: {escapeValue: false},

@@ -54,7 +54,10 @@ export function BoardsScreen({
         <ScrollContent footer={addButton}>
           {renderCards(false)}
           {boards.some(board => board.retired) && (
-            <SectionLabel text={t('boards.retired')} style={styles.section} />
+            <SectionLabel
+              text={t('boards.retiredSection')}
+              style={styles.section}
+            />
           )}
           {renderCards(true)}
         </ScrollContent>

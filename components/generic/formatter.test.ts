@@ -39,6 +39,24 @@ it('uses the decimal comma of the locale', () => {
   );
 });
 
+it('capitalizes a month that starts a heading', () => {
+  expect(
+    createTestFormatter({locale: 'es-ES'}).formatDate(
+      '2026-07-01',
+      'monthYear',
+    ),
+  ).toBe('Julio de 2026');
+});
+
+it('keeps the lower case of a month inside a sentence', () => {
+  expect(
+    createTestFormatter({locale: 'fr-FR'}).formatInlineDate(
+      '2026-07-01',
+      'monthYear',
+    ),
+  ).toBe('juillet 2026');
+});
+
 it('shows the clock reading at the spot', () => {
   expect(createTestFormatter().formatTime(ULUWATU_DAWN)).toBe('06:30');
 });

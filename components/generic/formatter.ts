@@ -54,8 +54,10 @@ export interface Formatter {
   formatDistance(distanceKm: number): Quantity;
   formatDirection(directionDeg: number): string;
   formatDuration(durationMin: number): string;
-  /** `date` is YYYY-MM-DD. */
+  /** `date` is YYYY-MM-DD. Capitalized, for a heading or the start of a label. */
   formatDate(date: string, style: DateStyle): string;
+  /** For a month or weekday inside a sentence, which many languages write in lower case. */
+  formatInlineDate(date: string, style: DateStyle): string;
   /** The clock reading at the spot. */
   formatTime(startTime: StartTime): string;
   /** A full hour from 0 to 24, as short as the locale allows. */
@@ -128,13 +130,19 @@ export function createFormatter({
     return {value, unit, text: `${value} ${unit}`};
   }
 
-  function formatDate(date: string, style: DateStyle): string {
+  function formatInlineDate(date: string, style: DateStyle): string {
     return getDateFormat(locale, DATE_STYLES[style]).format(Date.parse(date));
+  }
+
+  function formatDate(date: string, style: DateStyle): string {
+    const text = formatInlineDate(date, style);
+    return text.charAt(0).toUpperCase() + text.slice(1);
   }
 
   return {
     formatNumber,
     formatDate,
+    formatInlineDate,
     formatInputNumber: value =>
       value === null
         ? ''

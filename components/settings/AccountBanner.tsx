@@ -11,8 +11,8 @@ import {useFormatter} from '../generic/useFormatter';
 
 export function AccountBanner({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
-  const {formatDate} = useFormatter();
-  const month = formatDate(user.createdAt.slice(0, 10), 'monthYear');
+  const {formatInlineDate} = useFormatter();
+  const month = formatInlineDate(user.createdAt.slice(0, 10), 'monthYear');
   return (
     <View style={styles.banner}>
       <View style={styles.picture}>

@@ -4,8 +4,9 @@ import {parse as parsePlist} from 'plist';
 import type {PlistObject} from 'plist';
 import {parseStringPromise} from 'xml2js';
 
+import {LANGUAGES} from '../../models/language';
+
 const APP_DIRECTORY = 'ios/Glassoff';
-const LANGUAGES = ['en', 'es', 'pt', 'fr', 'de', 'it'];
 
 const readAppFile = (path: string) =>
   readFileSync(join(APP_DIRECTORY, path), 'utf8');

@@ -27,9 +27,9 @@ CODE_MAIL_TEXTS: dict[Language, CodeMailText] = {
         footer="Se você não pediu este código, pode ignorar este e-mail.",
     ),
     "fr": CodeMailText(
-        subject="Votre code Glassoff",
-        instruction="Saisissez ce code dans Glassoff. Il sert une fois, pendant {minutes} minutes.",
-        footer="Si vous ne l'avez pas demandé, vous pouvez ignorer cet e-mail.",
+        subject="Ton code Glassoff",
+        instruction="Saisis ce code dans Glassoff. Il sert une fois, pendant {minutes} minutes.",
+        footer="Si tu ne l'as pas demandé, tu peux ignorer cet e-mail.",
     ),
     "de": CodeMailText(
         subject="Dein Glassoff-Code",

@@ -29,6 +29,7 @@ export const boards = {
   lengthPlaceholder: 'Feet and inches, like 5\'10"',
   lengthInvalid: 'Enter a length from {{min}} to {{max}}',
   retired: 'Retired',
+  retiredSection: 'Retired',
   retire: 'Retire',
   retireBoard: 'Retire board',
   retireHint: 'Hidden when you log, kept on past sessions',

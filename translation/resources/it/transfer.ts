@@ -1,0 +1,196 @@
+export const transfer = {
+  title: 'Importa ed esporta',
+  importTitle: 'Porta qui il vecchio diario',
+  importMessage:
+    'Anni di sessioni in un foglio di calcolo? Aggiungile al tuo diario.',
+  importAction: 'Importa un foglio',
+  exportSection: 'Esporta',
+  csvTitle: 'Foglio di calcolo (CSV)',
+  csvMessage: 'Ogni sessione con le sue condizioni.',
+  csvEmpty: 'Prima segna una sessione, poi esportala qui.',
+  zipTitle: 'Tutto (ZIP)',
+  zipMessage: 'Tutti i tuoi dati, le foto e i video.',
+  zipOffline: 'Serve una connessione.',
+  preparing: 'Prepariamo l’esportazione…',
+  percent: '{{fraction, number(style: percent)}}',
+  unsentTitle_one: '{{count, number}} modifica ancora senza backup',
+  unsentTitle_many: '{{count, number}} di modifiche ancora senza backup',
+  unsentTitle_other: '{{count, number}} modifiche ancora senza backup',
+  unsentMessage:
+    'Lo ZIP viene creato dal tuo backup. Sessioni, foto e video che sono solo su questo telefono non ci saranno.',
+  unsentConfirm: 'Esporta comunque',
+  unsentCancel: 'Aspetta il backup',
+  exportFailedTitle: 'Esportazione non completata',
+  exportFailedMessage: 'Controlla che ci sia spazio sul telefono e riprova.',
+  exportInterrupted: 'Controlla la connessione e riprova.',
+  importsSection: 'Importazioni su questo telefono',
+  undo: 'Annulla',
+  undoImport: 'Annulla importazione',
+  undoTitle: 'Annullare l’importazione?',
+  undoMessage_one:
+    'Così elimini la sessione di {{fileName}}, con le modifiche, le foto e i video che hai aggiunto dopo.',
+  undoMessage_many:
+    'Così elimini le {{count, number}} di sessioni di {{fileName}}, con le modifiche, le foto e i video che hai aggiunto dopo.',
+  undoMessage_other:
+    'Così elimini le {{count, number}} sessioni di {{fileName}}, con le modifiche, le foto e i video che hai aggiunto dopo.',
+  undoCancel: 'Tieni le sessioni',
+  undone: 'Importazione annullata',
+};
+
+export const importFile = {
+  title: 'Importa',
+  step: 'Passo {{number}} di {{total}}',
+  heading: 'Scegli il tuo diario',
+  saveTitle: 'Salvalo come CSV',
+  saveMessage: 'Da Excel, Numbers, Fogli Google o un’esportazione di Glassoff.',
+  rowsTitle: 'Una sessione per riga',
+  rowsMessage: 'Basta la data. Il resto te lo chiediamo noi.',
+  previewTitle: 'Prima controlla',
+  previewMessage: 'Vedi un’anteprima e puoi annullare l’importazione.',
+  choose: 'Scegli un file CSV',
+  chooseAnother: 'Scegli un altro file',
+  tooLargeTitle: 'Questo file supera i {{max, number}} MB',
+  tooManyRowsTitle: 'Questo file ha più di {{max, number}} righe',
+  splitMessage: 'Dividilo in file più piccoli e importali uno alla volta.',
+  notUtf8Title: 'Questo file non è in UTF-8',
+  notUtf8Message:
+    'Gli accenti uscirebbero sbagliati. In Excel scegli Salva con nome, poi “CSV UTF-8”. In Numbers o Fogli Google esportalo come CSV.',
+  workbookTitle: 'È una cartella di lavoro o uno ZIP, non un CSV',
+  workbookMessage:
+    'Apri il foglio, salvalo come “CSV UTF-8” e scegli quel file.',
+  noRowsTitle: 'Questo file non contiene sessioni',
+  noRowsMessage: 'Serve almeno una riga sotto i nomi delle colonne.',
+  brokenQuotesTitle: 'Ci sono virgolette fuori posto alla riga {{line}}',
+  brokenQuotesMessage:
+    'Le righe successive potrebbero mescolarsi. Correggi quella riga o salva di nuovo il file dal foglio di calcolo.',
+  unreadableTitle: 'Questo file non si è aperto',
+  unreadableMessage: 'Se è nel cloud, scaricalo sul telefono e riprova.',
+  rows_one: '{{count, number}} riga',
+  rows_many: '{{count, number}} di righe',
+  rows_other: '{{count, number}} righe',
+  continue: 'Continua',
+  showMore: 'Mostra altro ({{number, number}})',
+};
+
+export const importColumns = {
+  heading: 'Controlla le colonne',
+  unnamed: 'Colonna {{number}}',
+  session: 'Sessione',
+  conditions: 'Condizioni',
+  other: 'Altro',
+  dateRequired: 'Scegli la colonna con la data.',
+};
+
+export const importTargets = {
+  date: 'Data',
+  time: 'Ora di inizio',
+  spot: 'Spot',
+  stars: 'Voto',
+  waveHeightFt: 'Altezza onde',
+  durationMin: 'Durata',
+  board: 'Tavola',
+  notes: 'Note',
+  swellFt: 'Altezza swell',
+  swellPeriodS: 'Periodo swell',
+  swellDirDeg: 'Direzione swell',
+  windKn: 'Velocità vento',
+  gustKn: 'Raffiche',
+  windDirDeg: 'Direzione vento',
+  tideFt: 'Altezza marea',
+  tideTrend: 'Andamento marea',
+  sessionData: 'Dati di Glassoff',
+  appendToNotes: 'Aggiungi alle note',
+  ignore: 'Ignora',
+};
+
+export const importQuestions = {
+  heading: 'Qualche domanda',
+  message: 'Ogni risposta vale per tutto il file.',
+  dateOrder: 'Che giorno è {{text}}?',
+  ratingAll: 'Quante stelle diamo a queste sessioni?',
+  ratingSome_one: '{{count, number}} riga non ha un voto. Quante stelle?',
+  ratingSome_many:
+    '{{count, number}} di righe non hanno un voto. Quante stelle?',
+  ratingSome_other: '{{count, number}} righe non hanno un voto. Quante stelle?',
+  spotAll: 'Dove hai fatto queste sessioni?',
+  spotNames: 'Dove sono questi spot?',
+  spotHint: 'Scegli ognuno dall’elenco o aggiungilo ai tuoi spot sulla mappa.',
+  noSpotName: 'Nessuno spot nel file',
+  chooseSpot: 'Scegli',
+  unanswered: 'Le righe senza risposta vengono escluse.',
+  preview: 'Anteprima',
+};
+
+export const importPreview = {
+  heading: 'Pronto da importare',
+  nothingNewHeading: 'Niente di nuovo da importare',
+  message: 'Non salviamo niente finché non confermi.',
+  allKnown_one: 'La sessione di questo file è già nel tuo diario.',
+  allKnown_many:
+    'Le {{count, number}} di sessioni di questo file sono già nel tuo diario.',
+  allKnown_other:
+    'Le {{count, number}} sessioni di questo file sono già nel tuo diario.',
+  reading: 'Leggiamo il tuo diario…',
+  newSessions_one: 'nuova sessione',
+  newSessions_many: 'nuove sessioni',
+  newSessions_other: 'nuove sessioni',
+  period: '{{from}} – {{to}}',
+  duplicates: 'Già nel tuo diario',
+  rejected: 'Escluse',
+  newBoards: 'Nuove tavole',
+  newSpots: 'Nuovi spot',
+  spots: 'Spot',
+  interpretations: 'Come l’abbiamo letto',
+  line: 'Riga {{line}}',
+  confirm_one: 'Importa {{count, number}} sessione',
+  confirm_many: 'Importa {{count, number}} di sessioni',
+  confirm_other: 'Importa {{count, number}} sessioni',
+  writing: 'Aggiungiamo le tue sessioni…',
+  writingMessage: 'Tieni aperto Glassoff fino alla fine.',
+  failed:
+    'Non è stato importato niente. Controlla che ci sia spazio sul telefono e riprova.',
+  doneTitle_one: '{{count, number}} sessione importata',
+  doneTitle_many: '{{count, number}} di sessioni importate',
+  doneTitle_other: '{{count, number}} sessioni importate',
+  doneMessage: 'È tutto nel tuo diario, e il backup prosegue in background.',
+  openJournal: 'Apri Diario',
+};
+
+export const importUnits = {
+  ft: 'ft',
+  m: 'm',
+  kn: 'kn',
+  mph: 'mph',
+  kmh: 'km/h',
+  mps: 'm/s',
+  outOf5: 'Su 5',
+  outOf10: 'Su 10',
+};
+
+export const importInterpretations = {
+  dayFirst: 'Giorno prima del mese',
+  monthFirst: 'Mese prima del giorno',
+  serialDate: 'Numero del giorno di un foglio di calcolo',
+  noTime: 'Senza ora, quindi mezzogiorno',
+  range: 'Metà dell’intervallo',
+  bodyHeight: 'Misura rispetto al corpo',
+  assumedUnit: 'Nell’unità della colonna',
+  convertedUnit: 'Nella propria unità',
+  hours: 'Letto come ore',
+  minutes: 'Letto come minuti',
+  outOf5: 'Su 5',
+  outOf10: 'Su 10, dimezzato',
+  roundedRating: 'Arrotondato a una stella intera',
+  zeroRating: 'Zero diventa una stella',
+  keptInNotes: 'Non compreso, quindi tenuto nelle note',
+};
+
+export const importRejections = {
+  missing: '{{field}}: manca il valore.',
+  unreadable: '{{field}}: non riusciamo a leggere “{{text}}”.',
+  out_of_range: '{{field}}: “{{text}}” è fuori dai limiti.',
+  too_long: '{{field}}: il testo è troppo lungo.',
+  in_future: '“{{text}}” è nel futuro.',
+  unmatched_spot: 'Nessuno spot scelto per “{{text}}”.',
+  extra_cells: 'Questa riga ha più celle delle colonne del file.',
+};
