@@ -162,6 +162,27 @@ describe('preferences', () => {
     });
   });
 
+  it('stores no change that the unsent list lacks', async () => {
+    jest
+      .spyOn(app.getAccount().database, 'write')
+      .mockRejectedValueOnce(new Error('database or disk is full'));
+    await expect(
+      app.controller.setPreferences({themeId: 'oled'}),
+    ).rejects.toThrow('disk is full');
+    await app.restart();
+
+    expect(app.controller.getState().preferences).toEqual(DEFAULT_PREFERENCES);
+  });
+
+  it('shows an unsent change after a kill between its two writes', async () => {
+    app.device.controls.setOnline(false);
+    jest.spyOn(app.device.preferenceStorage, 'setItem').mockResolvedValueOnce();
+    await app.controller.setPreferences({themeId: 'oled'});
+    await app.restart();
+
+    expect(app.controller.getState().preferences.themeId).toBe('oled');
+  });
+
   it.each([
     [
       '{"themeId":"neon","heightUnit":"m"}',

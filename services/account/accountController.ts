@@ -14,6 +14,7 @@ import type {DeviceCapabilities} from '../device/types';
 import {createSerialQueue} from '../serialQueue';
 import {openAccount} from './openAccount';
 import type {OpenAccount, Retention} from './openAccount';
+import {resolvePreferences} from './preferenceSync';
 import {
   createCredentials,
   loadCredentials,
@@ -119,11 +120,16 @@ export function createAccountController(
       loadCredentials(device.secureStorage),
     ]);
     store.setState({preferences});
-    publish(
-      credentials
-        ? (account ?? (await open(credentials))).getState()
-        : {status: 'signedOut', wasAccountDeleted: false},
+    if (!credentials) {
+      publish({status: 'signedOut', wasAccountDeleted: false});
+      return;
+    }
+    const restored = account ?? (await open(credentials));
+    const state = restored.getState();
+    await applyPreferences(
+      await resolvePreferences(state.database, preferences),
     );
+    publish(state);
   }
 
   async function enter(
@@ -167,10 +173,15 @@ export function createAccountController(
     start: () => enqueueTransition(() => restore().catch(publishFailure)),
     dispose: () => enqueueTransition(() => close('keep', {status: 'starting'})),
     async setPreferences(changes) {
-      await Promise.all([
-        account?.sendPreferences(changes),
-        applyPreferences({...store.getState().preferences, ...changes}),
-      ]);
+      store.setState(({preferences}) => ({
+        preferences: {...preferences, ...changes},
+      }));
+      // The unsent list goes first: `restore` repairs the stored copy from it.
+      await account?.sendPreferences(changes);
+      await savePreferences(
+        device.preferenceStorage,
+        store.getState().preferences,
+      );
     },
     async signOut() {
       const leaving = getAccount();

@@ -19,13 +19,13 @@ export function enqueuePreferences(
   });
 }
 
-/** Returns the account's preferences, overridden by those that it has not received yet. */
+/** Returns `preferences`, overridden by the changes that the server has not received yet. */
 export async function resolvePreferences(
   database: Queryable,
-  user: RemoteUser,
+  preferences: Preferences,
 ): Promise<Preferences> {
   const {unsentPreferences} = await getSyncState(database);
-  return preferencesSchema.parse({...user, ...unsentPreferences});
+  return preferencesSchema.parse({...preferences, ...unsentPreferences});
 }
 
 /** Sends the unsent preferences, if any, and returns the account as the server has it. */
