@@ -63,6 +63,15 @@ it('does not take the 410 of a proxy for a deleted account', async () => {
   expect(onAccountDeleted).not.toHaveBeenCalled();
 });
 
+it("does not take a proxy's maintenance page for a success", async () => {
+  fixture.server.respond = () => ({body: '<h1>Back soon</h1>'});
+
+  await expect(fixture.api.http.post('/sessions')).rejects.toMatchObject({
+    code: 'unexpected_response',
+    isRefusal: false,
+  });
+});
+
 it('ignores a 401 for a token that was replaced in flight', async () => {
   let token = 'expired';
   const onInvalidToken = jest.fn();

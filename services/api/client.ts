@@ -1,5 +1,5 @@
 import axios, {AxiosError, isAxiosError} from 'axios';
-import type {AxiosInstance} from 'axios';
+import type {AxiosInstance, AxiosResponse} from 'axios';
 import {parseJson} from '../../models/json';
 import {ApiError, createResponseError} from './errors';
 
@@ -36,6 +36,14 @@ function convertAxiosError(error: AxiosError): ApiError {
   return new ApiError(code, error.message);
 }
 
+/** A proxy's page with status 200 must not clear an outbox entry. */
+function requireJsonBody(response: AxiosResponse): AxiosResponse {
+  if (typeof response.data === 'string' && response.data !== '') {
+    throw createResponseError(response.status, response.data);
+  }
+  return response;
+}
+
 export function createApi({
   apiUrl,
   getToken = () => null,
@@ -65,7 +73,7 @@ export function createApi({
     config.headers.set(getHeaders());
     return config;
   });
-  http.interceptors.response.use(undefined, (error: unknown) => {
+  http.interceptors.response.use(requireJsonBody, (error: unknown) => {
     if (!isAxiosError(error)) {
       throw error;
     }

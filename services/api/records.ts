@@ -10,6 +10,8 @@ import {ApiError} from './errors';
 import type {Schemas} from './types';
 
 const PAGE_SIZE = 500;
+// A page can exceed 1 MB, and Android applies the timeout to the whole download.
+const PAGE_TIMEOUT_MS = 120_000;
 const PATHS = {
   session: '/sessions',
   board: '/boards',
@@ -81,6 +83,7 @@ export async function fetchChanges(
 ): Promise<ChangePage> {
   const {data} = await api.http.get<Schemas['SyncPage']>('/sync', {
     params: {cursor, limit: PAGE_SIZE},
+    timeout: PAGE_TIMEOUT_MS,
     signal,
   });
   return {...data, changes: groupChanges(data.changes)};

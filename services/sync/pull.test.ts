@@ -44,6 +44,17 @@ it('keeps the cursor of the last committed page when a later page fails', async 
   });
 });
 
+it('waits longer for a page than for other responses', async () => {
+  fixture.api.http.defaults.timeout = 1;
+  fixture.server.respond = () => ({
+    body: {...EMPTY_SYNC_PAGE, nextCursor: 500},
+    delayMs: 100,
+  });
+  await pull();
+
+  expect((await getSyncState(fixture.database)).cursor).toBe(500);
+});
+
 it('accepts a session that arrives before its spot', async () => {
   const otherDatabase = await createTestDatabase();
   const spotId = await createSpot(otherDatabase, REEF);
