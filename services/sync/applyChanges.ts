@@ -7,6 +7,7 @@ import {mergePulledSpot} from '../../models/spot';
 import type {RemoteChanges} from '../api/records';
 import {splitIntoBatches} from '../database/batches';
 import type {Transaction} from '../database/database';
+import {removeEntries} from '../database/outbox';
 import {boardStore, sessionStore, spotStore} from '../database/records';
 import type {RecordStore} from '../database/records';
 import {media} from '../database/schema';
@@ -82,13 +83,23 @@ async function insertMedia(
   }
 }
 
+async function applyDeletions(
+  transaction: Transaction,
+  entity: TombstonedEntity,
+  ids: string[],
+): Promise<void> {
+  await applyTombstones(transaction, entity, ids);
+  // The server has these tombstones, so no unsent or rejected write can change them.
+  await removeEntries(transaction, entity, ids);
+}
+
 /** Merges pulled changes into the local rows. A tombstone beats everything. */
 export async function applyChanges(
   transaction: Transaction,
   changes: RemoteChanges,
 ): Promise<void> {
-  await applyTombstones(transaction, 'session', changes.deletedSessionIds);
-  await applyTombstones(transaction, 'media', changes.deletedMediaIds);
+  await applyDeletions(transaction, 'session', changes.deletedSessionIds);
+  await applyDeletions(transaction, 'media', changes.deletedMediaIds);
   await mergeIntoStore(transaction, spotStore, mergePulledSpot, changes.spots);
   await mergeIntoStore(transaction, boardStore, mergeBoards, changes.boards);
   const liveSessions = await excludeTombstoned(

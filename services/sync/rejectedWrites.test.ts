@@ -1,8 +1,11 @@
 import type {SurfSession} from '../../models/session';
+import {EMPTY_SYNC_PAGE} from '../../test/fakeServer';
 import {setUpFakeServer} from '../../test/support/fakeServerFixture';
 import {logSession, readSession} from '../../test/support/journal';
 import {getSession} from '../database/sessionList';
 import {updateSession} from '../database/sessions';
+import {updateSyncState} from '../database/syncState';
+import {pullChanges} from './pull';
 import {pushOutbox} from './push';
 import {
   discardRejectedWrite,
@@ -78,4 +81,30 @@ it('keeps an edit that is made during a discard', async () => {
   await discard();
 
   expect(await getStars()).toBe(2);
+});
+
+describe('when another device deletes the session', () => {
+  async function pullTombstone(): Promise<void> {
+    const {syncEpoch} = EMPTY_SYNC_PAGE;
+    const changes = [{entity: 'session', id: original.id, record: null}];
+    await updateSyncState(fixture.database, {syncEpoch});
+    fixture.server.respond = () => ({body: {...EMPTY_SYNC_PAGE, changes}});
+    await pullChanges(fixture.database, fixture.api);
+  }
+
+  it('no longer lists it', async () => {
+    await pullTombstone();
+
+    expect(await listRejectedWrites(fixture.database)).toEqual([]);
+  });
+
+  it('does not bring it back by a discard that is in flight', async () => {
+    fixture.server.respond = async () => {
+      await pullTombstone();
+      return {body: original};
+    };
+    await discard();
+
+    expect(await getSession(fixture.database, original.id)).toBeNull();
+  });
 });

@@ -9,7 +9,7 @@ import {
   enqueueWrites,
   getEntry,
   listRejectedEntries,
-  removeEntry,
+  removeEntries,
 } from '../database/outbox';
 import type {OutboxKey} from '../database/outbox';
 import {boardStore, sessionStore, spotStore} from '../database/records';
@@ -109,6 +109,6 @@ export async function discardRejectedWrite(
     } else if (!isDelete) {
       await DELETE_FUNCTIONS[entity](transaction, entityId);
     }
-    await removeEntry(transaction, key);
+    await removeEntries(transaction, entity, [entityId]);
   });
 }
