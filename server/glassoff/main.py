@@ -10,6 +10,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from glassoff.accounts.auth_routes import router as auth_router
 from glassoff.accounts.routes import router as account_router
 from glassoff.boards.routes import router as boards_router
+from glassoff.caching import NoStoreMiddleware
 from glassoff.conditions.routes import router as conditions_router
 from glassoff.config import get_settings
 from glassoff.error_handlers import PayloadTooLargeMiddleware, add_error_handlers
@@ -50,6 +51,7 @@ app = FastAPI(
 )
 app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_SIZE_BYTES)
 app.add_middleware(PayloadTooLargeMiddleware)
+app.add_middleware(NoStoreMiddleware)
 add_error_handlers(app)
 
 app.include_router(health_router)

@@ -33,6 +33,5 @@ def export_account(
     headers = {
         "Content-Length": str(len(archive)),
         "Content-Disposition": f'attachment; filename="glassoff-{now.date()}.zip"',
-        "Cache-Control": "no-store",
     }
     return StreamingResponse(archive, media_type="application/zip", headers=headers)

@@ -34,8 +34,7 @@ FILE_RESPONSES: dict[int | str, dict[str, Any]] = {
     status_code: {"description": description, "content": {"image/jpeg": {}, "video/*": {}}}
     for status_code, description in {200: "The file", 206: "The requested range"}.items()
 }
-# The app stores what it downloads, and must be able to delete every copy.
-FILE_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+FILE_HEADERS = {"X-Content-Type-Options": "nosniff"}
 
 router = APIRouter(prefix="/media", tags=["media"])
 
