@@ -33,6 +33,11 @@ def issue_code(db_session: Session, email: str) -> str:
     return code
 
 
+def is_current_code(db_session: Session, email: str, code: str) -> bool:
+    stored = db_session.get(SignInCode, email)
+    return stored is not None and stored.code_hash == hash_code(email, code)
+
+
 def consume_code(db_session: Session, email: str, code: str) -> bool:
     """Use the code up, or count a failed attempt. The caller must commit in both cases."""
     stored = db_session.get(SignInCode, email, with_for_update=True)

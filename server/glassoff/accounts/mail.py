@@ -1,5 +1,6 @@
 """The message that carries a sign-in code."""
 
+import asyncio
 import logging
 from datetime import timedelta
 from email.message import EmailMessage
@@ -8,15 +9,19 @@ from html import escape
 from urllib.parse import unquote
 
 import aiosmtplib
+from fastapi.concurrency import run_in_threadpool
 
-from glassoff.accounts.codes import CODE_LIFETIME
+from glassoff.accounts.codes import CODE_LIFETIME, is_current_code
 from glassoff.accounts.mail_texts import CODE_MAIL_TEXTS
 from glassoff.accounts.schemas import Language
 from glassoff.config import get_settings
+from glassoff.database import open_transaction
 
 logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_S = 20
+# About a minute in all, because a graceful shutdown waits for background tasks.
+ATTEMPT_DELAYS_S = (0, 2, 4, 8, 16, 30)
 
 HTML_TEMPLATE = """\
 <!doctype html>
@@ -50,21 +55,39 @@ def create_code_message(email: str, code: str, language: Language) -> EmailMessa
     return message
 
 
-async def send_code(email: str, code: str, language: Language) -> None:
-    """Runs after the response, so a failure is logged, and the app offers to send again."""
+async def send_message(message: EmailMessage, recipient: str) -> None:
     url = get_settings().smtp_url
-    try:
-        await aiosmtplib.send(
-            create_code_message(email, code, language),
-            recipients=[email],
-            hostname=url.host,
-            port=url.port,
-            username=url.username and unquote(url.username),
-            password=url.password and unquote(url.password),
-            use_tls=url.scheme == "smtps",
-            start_tls=url.scheme == "smtp+starttls",
-            timeout=SMTP_TIMEOUT_S,
-        )
-    except (aiosmtplib.SMTPException, OSError) as error:
-        # The server's reply can quote the address, so only the error's type is logged.
-        logger.error("A code was not sent through %s: %s", url.host, type(error).__name__)
+    await aiosmtplib.send(
+        message,
+        recipients=[recipient],
+        hostname=url.host,
+        port=url.port,
+        username=url.username and unquote(url.username),
+        password=url.password and unquote(url.password),
+        use_tls=url.scheme == "smtps",
+        start_tls=url.scheme == "smtp+starttls",
+        timeout=SMTP_TIMEOUT_S,
+    )
+
+
+def is_code_awaited(email: str, code: str) -> bool:
+    with open_transaction() as db_session:
+        return is_current_code(db_session, email, code)
+
+
+async def send_code(email: str, code: str, language: Language) -> None:
+    """Runs after the response. Retries while SMTP is unreachable, until the code is replaced."""
+    for delay_s in ATTEMPT_DELAYS_S:
+        await asyncio.sleep(delay_s)
+        if delay_s > 0 and not await run_in_threadpool(is_code_awaited, email, code):
+            return
+        try:
+            await send_message(create_code_message(email, code, language), email)
+            return
+        except (aiosmtplib.SMTPException, OSError) as error:
+            # The server's reply can quote the address, so only the error's type is logged.
+            host = get_settings().smtp_url.host
+            logger.error("A code was not sent through %s: %s", host, type(error).__name__)
+            # The library's connection and timeout errors are OSErrors, and its refusals are not.
+            if not isinstance(error, OSError):
+                return
