@@ -19,6 +19,14 @@ logger = logging.getLogger(__name__)
 COPY_CHUNK_BYTES = 1024 * 1024
 
 
+def flush_to_disk(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
 @dataclass(frozen=True)
 class MediaFiles:
     file: Path
@@ -30,9 +38,11 @@ class MediaFiles:
     def rename_to(self, target: "MediaFiles") -> None:
         """Flush to disk first: the device stops sending a file once its row is committed."""
         for source, destination in ((self.thumbnail, target.thumbnail), (self.file, target.file)):
-            with source.open("rb") as file:
-                os.fsync(file.fileno())
+            flush_to_disk(source)
             source.replace(destination)
+        # A new name is durable only once its directory is, and that directory can be new too.
+        flush_to_disk(target.file.parent)
+        flush_to_disk(target.file.parent.parent)
 
     def remove(self) -> None:
         """Log a failure instead of raising it: the orphan task tries again."""

@@ -1,5 +1,6 @@
 """Stores an upload: temporary files, then their checks, then the rename, then the row."""
 
+import logging
 from dataclasses import asdict
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
@@ -18,6 +19,8 @@ from glassoff.media.storage import MediaFiles, get_files, get_stored_files, writ
 from glassoff.media.videos import process_video
 from glassoff.ownership import get_owned, select_owned
 from glassoff.sync.changes import RecordState, get_record_state, lock_journal, record_change
+
+logger = logging.getLogger(__name__)
 
 # The app stops at 20. The margin lets two offline devices fill the same session.
 MAX_MEDIA_PER_SESSION = 100
@@ -113,5 +116,8 @@ async def store_upload(owner_id: UUID, upload: MediaUpload) -> Media | None:
         await write_upload(upload.file, temporary_files.file)
         content = await to_thread.run_sync(process_file, temporary_files, limiter=DECODING_LIMITER)
         return await to_thread.run_sync(commit_upload, owner_id, upload, content, storage_key)
+    except OSError as error:
+        logger.error("MEDIA_DIRECTORY is not writable: %s", error)
+        raise ApiError(503, "service_unavailable", "the media storage is unavailable") from error
     finally:
         await to_thread.run_sync(temporary_files.remove)

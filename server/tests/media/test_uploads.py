@@ -1,4 +1,5 @@
 import json
+import os
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
@@ -36,6 +37,17 @@ def test_repeated_upload_keeps_the_first_row_and_files(
     assert create_media(client, create_photo((32, 32)), **fields) == record
     assert list_stored_files(account.id) == stored_files
     assert download_file(client, record) == create_photo()
+
+
+def test_upload_flushes_its_files_and_their_names_to_disk(
+    client: TestClient, account: Account, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    flushed_inodes: set[int] = set()
+    monkeypatch.setattr(os, "fsync", lambda file: flushed_inodes.add(os.fstat(file).st_ino))
+    create_media(client)
+    files = list_stored_files(account.id)
+    paths = [*files, files[0].parent, files[0].parent.parent]
+    assert flushed_inodes == {path.stat().st_ino for path in paths}
 
 
 def test_concurrent_uploads_of_one_id_store_one_item(client: TestClient, account: Account) -> None:
