@@ -5,6 +5,7 @@ import {
 import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {useTheme} from '../stylesheets/ThemeContext';
 import {BoardsScreen} from './boards';
 import {BoardEditorScreen} from './boards/BoardEditorScreen';
 import {PhotoEditorScreen} from './editor';
@@ -33,26 +34,40 @@ import {ImportScreen} from './transfer/ImportScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const STACK_OPTIONS: NativeStackNavigationOptions = {headerShown: false};
+// From iOS 26, a drag to the right anywhere goes back, also on a chart, a map or a zoomed photo.
+const EDGE_SWIPE_ONLY = {fullScreenGestureEnabled: false};
+
+function useStackOptions(): NativeStackNavigationOptions {
+  // iOS reads the style from the top screen of a native stack, and ignores <StatusBar>.
+  const statusBarStyle = useTheme().isDark ? 'light' : 'dark';
+  return {headerShown: false, statusBarStyle};
+}
 
 export function SignedOutNavigator(): ReactElement {
+  const stackOptions = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
     </Stack.Navigator>
   );
 }
 
 export function SignedInNavigator(): ReactElement {
+  const stackOptions = useStackOptions();
   // These are cards, not native modals, which would cover toasts and confirmations on iOS.
   const slideUp: NativeStackNavigationOptions = {
+    ...EDGE_SWIPE_ONLY,
     animation: useReducedMotion() ? 'fade' : 'slide_from_bottom',
     animationDuration: 280,
   };
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen
+        name="SessionDetail"
+        component={SessionDetailScreen}
+        options={EDGE_SWIPE_ONLY}
+      />
       <Stack.Screen name="SessionList" component={SessionListScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="Insights" component={InsightsScreen} />
@@ -72,13 +87,17 @@ export function SignedInNavigator(): ReactElement {
         <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+        <Stack.Screen
+          name="MediaViewer"
+          component={MediaViewerScreen}
+          options={{statusBarStyle: 'light'}}
+        />
         <Stack.Screen name="ShareCard" component={ShareCardScreen} />
         <Stack.Screen
           name="PhotoEditor"
           component={PhotoEditorScreen}
           // The swipe back would compete with dragging an overlay.
-          options={{gestureEnabled: false}}
+          options={{gestureEnabled: false, statusBarStyle: 'light'}}
         />
       </Stack.Group>
     </Stack.Navigator>

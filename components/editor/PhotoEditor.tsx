@@ -72,6 +72,8 @@ export function PhotoEditor(
           onSave={() => runSave(saveEdit)}
         />
         <View
+          // Flattening would reparent the canvas when pointerEvents changes.
+          collapsable={false}
           style={[
             styles.fill,
             isSaving && styles.locked,

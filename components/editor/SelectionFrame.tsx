@@ -122,6 +122,8 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: overlayColors.text,
     borderRadius: 8,
+    // Keeps the white outline visible on a bright photo.
+    boxShadow: `0 0 0 1px ${overlayColors.shadow}`,
     pointerEvents: 'none',
   },
   corner: {

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {StatusBar} from 'react-native';
 
 import {ThemeContext} from '../../stylesheets/ThemeContext';
 import {themes} from '../../stylesheets/themes';
@@ -13,7 +12,6 @@ export function PhotoEditorScreen({
 }: ScreenProps<'PhotoEditor'>): ReactElement {
   return (
     <ThemeContext value={themes.oled}>
-      <StatusBar barStyle="light-content" />
       <ConfirmationProvider>
         <PhotoEditor {...route.params} />
       </ConfirmationProvider>

@@ -9,7 +9,7 @@ import {CardText} from './CardText';
 import {CardTideCurve} from './CardTideCurve';
 import type {CardContent} from './useCardContent';
 
-/** A longer name gets a smaller size, so that it needs at most three lines. */
+/** A longer name gets a smaller size, so that it covers less of the picture. */
 function getTitleSize(title: string): number {
   const length = countCharacters(title);
   if (length <= 14) {

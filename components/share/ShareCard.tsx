@@ -39,7 +39,9 @@ function CardIllustration({
   onReady: () => void;
 }): ReactElement {
   const reportReady = useEffectEvent(onReady);
-  useEffect(() => reportReady(), []);
+  useEffect(() => {
+    reportReady();
+  }, []);
   return (
     <SeaIllustration
       // Lines of foam would cross the text and the tide curve.

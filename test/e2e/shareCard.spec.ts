@@ -13,6 +13,7 @@ import {
   getColorName,
   getDifferenceFraction,
   hasMetadata,
+  type DecodedImage,
 } from './imageSteps';
 import {postMedia, test} from './mediaSteps';
 import {getButton} from './sessionSteps';
@@ -22,6 +23,18 @@ const MAX_PREVIEW_DIFFERENCE = 0.01;
 
 function getPreview(page: Page): Locator {
   return page.getByRole('img', {name: /^Card preview/});
+}
+
+/** A locator's screenshot rounds outward, and would include the screen around the card. */
+async function capturePreview(page: Page): Promise<DecodedImage> {
+  const box = (await getPreview(page).boundingBox())!;
+  const [x, y, width, height] = [box.x, box.y, box.width, box.height].map(
+    Math.round,
+  );
+  return decodeImage(
+    page,
+    await page.screenshot({clip: {x, y, width, height}}),
+  );
 }
 
 async function openShareCard(page: Page): Promise<void> {
@@ -68,10 +81,7 @@ for (const deviceScaleFactor of [2, 2.75, 3]) {
       const file = await exportCard(page, 'Share');
 
       const card = await decodeImage(page, file);
-      const preview = await decodeImage(
-        page,
-        await getPreview(page).screenshot(),
-      );
+      const preview = await capturePreview(page);
       expect([card.width, card.height]).toEqual([1080, 1920]);
       expect(getColorName(card, 0.25, 0.3)).toBe('red');
       expect(getColorName(card, 0.75, 0.3)).toBe('blue');
@@ -116,10 +126,7 @@ test('a custom spot is secret in the saved square until the switch is turned off
   await page.getByRole('radio', {name: 'Square'}).click();
   await expect(getPreview(page)).toContainText('Secret spot');
   await expect(getPreview(page)).not.toContainText('lighthouse');
-  const secretPreview = await decodeImage(
-    page,
-    await getPreview(page).screenshot(),
-  );
+  const secretPreview = await capturePreview(page);
 
   const secretCard = await decodeImage(
     page,
