@@ -1,7 +1,9 @@
 """Draws the demo journal's pictures: a breaking wave, colored by the hour."""
 
 import io
+import sys
 from dataclasses import dataclass
+from pathlib import Path
 from random import Random
 
 import numpy as np
@@ -110,3 +112,13 @@ def draw_picture(seed: str, hour: int) -> bytes:
     output = io.BytesIO()
     image.reduce(SUPERSAMPLING).save(output, "JPEG", quality=85)
     return output.getvalue()
+
+
+def write_pictures(paths: list[Path]) -> None:
+    """Each file's stem is the hour to draw, as in 17.jpg."""
+    for path in paths:
+        path.write_bytes(draw_picture(path.name, int(path.stem)))
+
+
+if __name__ == "__main__":
+    write_pictures([Path(argument) for argument in sys.argv[1:]])

@@ -14,6 +14,8 @@ export interface BrowserDeviceControls extends SensorControls {
   listStoredPaths(): string[];
   readStoredFile(path: string): Promise<ExportedFile>;
   getTemporaryFileCount(): number;
+  /** Changes the scale that layouts read, and not the size of any text. */
+  setFontScale(fontScale: number): void;
 }
 
 declare global {

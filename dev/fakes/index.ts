@@ -14,6 +14,7 @@ import {DatePicker} from './DatePicker';
 import {exportFile, getFile, getRegisteredFileCount} from './fileRegistry';
 import {createFileStorage} from './files';
 import {loadFonts} from './fonts';
+import {createFontScaleSetter} from './fontScale';
 import {GradientView} from './GradientView';
 import {images} from './images';
 import {MapView} from './map/MapView';
@@ -70,6 +71,7 @@ export async function createBrowserDeviceServices({
     sharedFiles,
     savedImages,
     listStoredPaths,
+    setFontScale: createFontScaleSetter(),
     readStoredFile: path => exportFile(getFile(files.resolveUri(path))),
     getTemporaryFileCount: () =>
       getRegisteredFileCount() - listStoredPaths().length,

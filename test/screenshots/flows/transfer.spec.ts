@@ -1,0 +1,70 @@
+import {test} from '../fixtures';
+import {chooseStars} from '../steps';
+
+const UNTIDY_LOGBOOK = `Date,Spot,Size,Rating,Duration,Board,Wind,Who with
+03/04/2021,Long Beach,3-4 ft,7,1.5,Twin fish,10,Sam
+04/04/2021,Pantin,waist high,8.5,90,Twin fish,offshore,
+05/04/2021,Secret reef behind the lighthouse,1.2m,0,2,Old log,5-10 mph,Jo and Max
+06/04/2021,Uluwatu,head high,10,45,,,
+07/04/2021,Mundaka,75,6,,,,
+sometime,Mundaka,3,6,,,,
+08/04/2021,Mundaka,3,,,,,
+`;
+
+function createCsvFile(buffer: Buffer) {
+  return {name: 'Surf log.csv', mimeType: 'text/csv', buffer};
+}
+
+test('transfer', async ({
+  app,
+  captureState,
+  confirmedAccount,
+  device,
+  page,
+}) => {
+  await device.launchAppAs(confirmedAccount);
+  await app.openTab('tabs.settings');
+  await app.pressRow('transfer.title');
+  await captureState('empty');
+  await app.pressButton('transfer.importAction');
+  await captureState('file');
+  await app.chooseFiles(
+    'importFile.choose',
+    createCsvFile(Buffer.from('Date,Spot\n2020-01-01,Pantín', 'latin1')),
+  );
+  await captureState('refused', app.getText('importFile.notUtf8Title'));
+  await app.chooseFiles(
+    'importFile.chooseAnother',
+    createCsvFile(Buffer.from(UNTIDY_LOGBOOK)),
+  );
+  await captureState('columns', app.getText('importColumns.heading'));
+  await app.pressItem('Who with');
+  await captureState('column-options');
+  await app.pressButton('common.close');
+  await app.pressButton('importFile.continue');
+  await captureState('questions', app.getText('importQuestions.heading'));
+  await app.pressItem('2021');
+  await chooseStars(page, app, 3);
+  await captureState('spots', app.getText('importQuestions.spotHint'));
+  await app.pressButton('importQuestions.preview');
+  await captureState('preview', app.getText('importPreview.heading'));
+  await captureState(
+    'preview-details',
+    app.getText('importPreview.interpretations'),
+  );
+  device.setApiReachable(false);
+  await app.pressButton('importPreview.confirm_other');
+  await captureState('done', app.getText('importPreview.doneMessage'));
+  await app.pressButton('common.back');
+  await app.pressRow('transfer.zipTitle');
+  await captureState('export-unsent');
+  await app.pressButton('transfer.unsentConfirm');
+  await captureState(
+    'export-failed',
+    app.getText('transfer.exportFailedTitle'),
+  );
+  await device.setOnline(false);
+  await captureState('offline', app.getButton('transfer.undo'));
+  await app.pressButton('transfer.undo');
+  await captureState('undo');
+});
