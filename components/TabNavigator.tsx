@@ -46,6 +46,8 @@ export function TabNavigator(): ReactElement {
       title: t(titleKey),
       headerShown: false,
       tabBarIcon: ({color}) => createElement(Icon, {size: 23, color}),
+      // Five labels leave no room to grow. iOS shows a large one on a long press.
+      tabBarAllowFontScaling: false,
       tabBarLabelPosition: 'below-icon',
       tabBarInactiveTintColor: theme.textMuted,
       tabBarLabelStyle: {

@@ -22,10 +22,13 @@ describe.each(Object.entries(themes))('%s', (_themeId, theme) => {
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  it('keeps text legible on the header gradient', () => {
-    const ratios = theme.headerGradient.map(stop =>
-      getContrastRatio(theme.text, stop),
-    );
-    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  });
+  it.each(['text', 'textMuted'] as const)(
+    'keeps %s legible on the header gradient',
+    color => {
+      const ratios = theme.headerGradient.map(stop =>
+        getContrastRatio(theme[color], stop),
+      );
+      expect(Math.min(...ratios)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    },
+  );
 });

@@ -56,7 +56,7 @@ export const themes: Record<ThemeId, Theme> = {
     surfaceMuted: '#34284A',
     border: '#41335A',
     text: '#FBF1F3',
-    textMuted: '#BCAECB',
+    textMuted: '#D3C8DF',
     accent: '#FF9D6B',
     onAccent: '#2A1208',
     star: '#FFC65C',
@@ -71,7 +71,7 @@ export const themes: Record<ThemeId, Theme> = {
     surfaceMuted: '#143B4A',
     border: '#1D4A5B',
     text: '#EAF8FA',
-    textMuted: '#97BAC4',
+    textMuted: '#A8C8D1',
     accent: '#4FDCC8',
     onAccent: '#03231F',
     star: '#FFCF66',
@@ -108,3 +108,8 @@ export const overlayColors = {
   shadow: 'rgba(20, 8, 16, 0.28)',
   transparent: 'transparent',
 } as const;
+
+/** Darkens the top of a photo for the status bar, and eases out so that no edge shows. */
+export const statusBarScrim = [0.45, 0.26, 0.12, 0.03, 0].map(
+  alpha => `rgba(10, 6, 14, ${alpha})`,
+);

@@ -42,6 +42,9 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** The largest text size that layouts allow for. */
+export const MAX_FONT_SCALE = 2;
+
 export type TextVariant = keyof typeof typography;
 
 /** Centers a column of content and limits its width on tablets. */

@@ -3,7 +3,11 @@ import {Text, type TextProps} from 'react-native';
 
 import {useTheme} from '../../stylesheets/ThemeContext';
 import type {ThemeColor} from '../../stylesheets/themes';
-import {typography, type TextVariant} from '../../stylesheets/tokens';
+import {
+  MAX_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from '../../stylesheets/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -29,7 +33,7 @@ export function AppText({
   const theme = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         {color: theme[color]},

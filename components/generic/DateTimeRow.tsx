@@ -34,7 +34,7 @@ export function DateTimeRow({
       <ListRow
         icon={Clock}
         title={isUnset ? label : `${formatDay(value)}, ${formatTime(value)}`}
-        value={isUnset ? undefined : label}
+        subtitle={isUnset ? undefined : label}
         onPress={() => {
           Keyboard.dismiss();
           setIsPickerOpen(true);

@@ -5,6 +5,7 @@ import {useTheme} from '../../stylesheets/ThemeContext';
 import type {ThemeColor} from '../../stylesheets/themes';
 import {sizes} from '../../stylesheets/tokens';
 import {AppText} from './AppText';
+import {FirstLineSlot} from './FirstLineSlot';
 import type {IconComponent} from './icons';
 
 interface IconTextProps extends ViewProps {
@@ -24,9 +25,9 @@ export function IconText({
   const theme = useTheme();
   return (
     <View style={[styles.row, style]} {...viewProps}>
-      <View style={styles.icon}>
+      <FirstLineSlot variant="secondary">
         <Icon size={sizes.smallIcon} color={theme[color]} />
-      </View>
+      </FirstLineSlot>
       <AppText variant="secondary" color={color} style={styles.text}>
         {text}
       </AppText>
@@ -36,6 +37,5 @@ export function IconText({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 6, flexShrink: 1},
-  icon: {paddingTop: 2},
   text: {flexShrink: 1},
 });

@@ -5,6 +5,7 @@ import {useTheme} from '../../stylesheets/ThemeContext';
 import {sizes, spacing} from '../../stylesheets/tokens';
 import {AppText} from './AppText';
 import {Card} from './Card';
+import {FirstLineSlot} from './FirstLineSlot';
 import type {IconComponent} from './icons';
 
 interface NoticeProps {
@@ -27,7 +28,9 @@ export function Notice({
   const theme = useTheme();
   return (
     <Card style={styles.card}>
-      <Icon size={sizes.icon} color={isError ? theme.danger : theme.chart} />
+      <FirstLineSlot variant="bodyBold">
+        <Icon size={sizes.icon} color={isError ? theme.danger : theme.chart} />
+      </FirstLineSlot>
       <View style={styles.content}>
         <AppText variant="bodyBold">{title}</AppText>
         {message !== undefined && (

@@ -14,6 +14,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles} from '../../stylesheets/ThemeContext';
+import {overlayColors} from '../../stylesheets/themes';
 import {contentColumn, spacing} from '../../stylesheets/tokens';
 
 interface ScrollContentProps {
@@ -34,6 +35,7 @@ export function ScrollContent({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <>
       <KeyboardAwareScrollView
@@ -41,6 +43,8 @@ export function ScrollContent({
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        style={[styles.scrollView, isScrolled && styles.scrolled]}
         contentContainerStyle={[
           styles.content,
           {paddingBottom: spacing.xl + (footer ? 0 : bottomInset)},
@@ -66,6 +70,8 @@ export function ScrollContent({
 
 const useStyles = createThemedStyles(theme =>
   StyleSheet.create({
+    scrollView: {borderTopWidth: 1, borderTopColor: overlayColors.transparent},
+    scrolled: {borderTopColor: theme.border},
     content: {...contentColumn, gap: spacing.md, paddingTop: spacing.xs},
     footer: {
       borderTopWidth: 1,

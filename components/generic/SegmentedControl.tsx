@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             <AppText
               variant="secondaryMedium"
               color={isSelected ? 'background' : 'textMuted'}
+              maxFontSizeMultiplier={1.5}
               isCentered>
               {option.label}
             </AppText>
@@ -61,7 +62,7 @@ const useStyles = createThemedStyles(theme =>
       minWidth: sizes.touchTarget,
       minHeight: 34,
       justifyContent: 'center',
-      paddingHorizontal: spacing.md,
+      paddingHorizontal: spacing.sm,
       borderRadius: radius.thumbnail - 3,
     },
     selected: {backgroundColor: theme.text},

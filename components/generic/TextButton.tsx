@@ -3,10 +3,13 @@ import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 
 import {useTheme} from '../../stylesheets/ThemeContext';
 import type {ThemeColor} from '../../stylesheets/themes';
-import {sizes} from '../../stylesheets/tokens';
+import {sizes, spacing} from '../../stylesheets/tokens';
 import {AppText} from './AppText';
 import type {IconComponent} from './icons';
 import {Tappable} from './Tappable';
+
+// Widens a short label's target without indenting it.
+const HIT_SLOP = {left: spacing.md, right: spacing.md};
 
 interface TextButtonProps {
   label: string;
@@ -29,6 +32,7 @@ export function TextButton({
   return (
     <Tappable
       disabled={isDisabled}
+      hitSlop={HIT_SLOP}
       onPress={onPress}
       style={[styles.button, style]}>
       {Icon && <Icon size={sizes.smallIcon} color={theme[color]} />}
@@ -42,7 +46,7 @@ export function TextButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
+    paddingVertical: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

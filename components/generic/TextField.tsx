@@ -15,7 +15,13 @@ import {
 } from 'react-native';
 
 import {createThemedStyles, useTheme} from '../../stylesheets/ThemeContext';
-import {fonts, radius, sizes, spacing} from '../../stylesheets/tokens';
+import {
+  fonts,
+  MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '../../stylesheets/tokens';
 import {AppText} from './AppText';
 import type {IconComponent} from './icons';
 import {InlineError} from './InlineError';
@@ -66,7 +72,7 @@ export function TextField({
           placeholderTextColor={theme.textMuted}
           cursorColor={theme.accent}
           keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

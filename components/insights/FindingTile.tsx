@@ -7,6 +7,9 @@ import {AppText} from '../generic/AppText';
 
 import type {IconComponent} from '../generic/icons';
 import {IconText} from '../generic/IconText';
+import {useFontScale} from '../generic/useFontScale';
+
+const MIN_TILE_WIDTH = 112;
 
 interface FindingTileProps {
   icon: IconComponent;
@@ -21,17 +24,22 @@ export function FindingTile({
   parts,
 }: FindingTileProps): ReactElement | null {
   const styles = useStyles();
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   if (parts.length === 0) {
     return null;
   }
   const [headline, ...details] = parts;
   return (
-    <View accessible style={styles.tile}>
+    <View accessible style={[styles.tile, {flexBasis}]}>
       <IconText icon={icon} text={label} />
       <AppText variant="heading">{headline}</AppText>
       <View style={styles.details}>
         {details.map(detail => (
-          <AppText key={detail} variant="secondary" color="chart">
+          <AppText
+            key={detail}
+            variant="secondary"
+            color="chart"
+            style={styles.detail}>
             {detail}
           </AppText>
         ))}
@@ -43,8 +51,9 @@ export function FindingTile({
 const useStyles = createThemedStyles(theme =>
   StyleSheet.create({
     details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+    detail: {flexShrink: 1},
     tile: {
-      flexBasis: '45%',
+      minWidth: '45%',
       flexGrow: 1,
       padding: spacing.md,
       borderRadius: radius.input,

@@ -54,10 +54,7 @@ export function RankingCard({
         aria-label={t('insights.itemWithSessions', {name, count: sessionCount})}
         onPress={() => onOpen({name, filter: {[filterField]: id}})}
         style={styles.row}>
-        <AppText
-          variant="secondaryMedium"
-          numberOfLines={2}
-          style={styles.name}>
+        <AppText variant="secondaryMedium" style={styles.name}>
           {name}
         </AppText>
         <View style={styles.bar}>
@@ -104,8 +101,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
   },
-  name: {width: '38%'},
+  name: {width: '42%'},
   bar: {flex: 1},
   count: {minWidth: 28, textAlign: 'right'},
 });

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flame from 'lucide-react-native/icons/flame';
 import Timer from 'lucide-react-native/icons/timer';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
-import type {ComponentProps, ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -11,24 +11,10 @@ import {getMonthRange} from '../../models/calendar';
 import type {SessionRecord} from '../../models/insights';
 import type {Insights} from '../../services/database/insights';
 import {spacing} from '../../stylesheets/tokens';
-import {AppText} from '../generic/AppText';
 import {joinDetails} from '../generic/formatter';
-import {ListRow} from '../generic/ListRow';
 import {useFormatter} from '../generic/useFormatter';
+import {RecordRow} from './RecordRow';
 import {TitledCard} from './TitledCard';
-
-function RecordRow({
-  value,
-  ...rowProps
-}: ComponentProps<typeof ListRow>): ReactElement {
-  return (
-    <ListRow
-      {...rowProps}
-      hasChevron={false}
-      trailing={<AppText variant="bodyBold">{value}</AppText>}
-    />
-  );
-}
 
 export function RecordsCard({insights}: {insights: Insights}): ReactElement {
   const {t} = useTranslation();

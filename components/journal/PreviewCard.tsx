@@ -11,7 +11,7 @@ import {Card} from '../generic/Card';
 import {SeaIllustration} from '../generic/SeaIllustration';
 import {StarRating} from '../generic/StarRating';
 import {Tappable} from '../generic/Tappable';
-import {MediaThumbnail} from '../media/MediaThumbnail';
+import {MediaPicture} from '../media/MediaPicture';
 
 interface PreviewCardProps {
   label?: string;
@@ -42,9 +42,9 @@ export function PreviewCard({
       <Card style={styles.card}>
         <View aria-hidden style={styles.frame}>
           {media ? (
-            <MediaThumbnail
-              media={media}
-              hasBadges={false}
+            <MediaPicture
+              item={media}
+              hasDuration={false}
               style={styles.picture}
             />
           ) : (
@@ -57,9 +57,7 @@ export function PreviewCard({
               {label}
             </AppText>
           )}
-          <AppText variant="heading" numberOfLines={2}>
-            {title}
-          </AppText>
+          <AppText variant="heading">{title}</AppText>
           <View style={styles.details}>
             <AppText
               variant="secondary"

@@ -12,6 +12,7 @@ import {joinDetails} from '../generic/formatter';
 import {StarRating} from '../generic/StarRating';
 import {Tappable} from '../generic/Tappable';
 import {useFormatter} from '../generic/useFormatter';
+import {UploadBadge} from '../media/UploadBadge';
 import {WaveHeightFigure} from '../session/WaveHeightFigure';
 import {SessionCardConditions} from './SessionCardConditions';
 import {SessionCardCover} from './SessionCardCover';
@@ -28,46 +29,49 @@ function SessionCardView({item, dayLabel}: SessionCardProps): ReactElement {
   const {formatTime, formatDuration} = useFormatter();
   const {session, spot, conditions, coverMedia, mediaCount} = item;
   return (
-    <Tappable
-      testID="session-card"
-      onPress={() =>
-        navigation.navigate('SessionDetail', {sessionId: session.id})
-      }>
-      <Card style={styles.card}>
-        {coverMedia && (
-          <SessionCardCover media={coverMedia} mediaCount={mediaCount} />
-        )}
-        <View style={styles.content}>
-          <View style={styles.row}>
-            <AppText
-              variant="heading"
-              numberOfLines={2}
-              style={styles.flexible}>
-              {spot?.name ?? t('session.unknownSpot')}
-            </AppText>
-            <WaveHeightFigure
-              waveHeightFt={session.waveHeightFt}
-              variant="heading"
-            />
+    <View>
+      <Tappable
+        testID="session-card"
+        onPress={() =>
+          navigation.navigate('SessionDetail', {sessionId: session.id})
+        }>
+        <Card style={styles.card}>
+          {coverMedia && (
+            <SessionCardCover media={coverMedia} mediaCount={mediaCount} />
+          )}
+          <View style={styles.content}>
+            <View style={styles.row}>
+              <AppText variant="heading" style={styles.flexible}>
+                {spot?.name ?? t('session.unknownSpot')}
+              </AppText>
+              <WaveHeightFigure
+                waveHeightFt={session.waveHeightFt}
+                variant="heading"
+              />
+            </View>
+            <View style={[styles.row, styles.centered]}>
+              <AppText
+                variant="secondary"
+                color="textMuted"
+                style={styles.flexible}>
+                {joinDetails([
+                  dayLabel,
+                  formatTime(session),
+                  session.durationMin !== null &&
+                    formatDuration(session.durationMin),
+                ])}
+              </AppText>
+              <StarRating stars={session.stars} />
+            </View>
+            <SessionCardConditions session={session} conditions={conditions} />
           </View>
-          <View style={[styles.row, styles.centered]}>
-            <AppText
-              variant="secondary"
-              color="textMuted"
-              style={styles.flexible}>
-              {joinDetails([
-                dayLabel,
-                formatTime(session),
-                session.durationMin !== null &&
-                  formatDuration(session.durationMin),
-              ])}
-            </AppText>
-            <StarRating stars={session.stars} />
-          </View>
-          <SessionCardConditions session={session} conditions={conditions} />
-        </View>
-      </Card>
-    </Tappable>
+        </Card>
+      </Tappable>
+      {/* VoiceOver cannot reach a button inside another. */}
+      {coverMedia && (
+        <UploadBadge media={coverMedia} style={styles.uploadBadge} />
+      )}
+    </View>
   );
 }
 
@@ -83,4 +87,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.md},
   centered: {alignItems: 'center'},
   flexible: {flex: 1},
+  uploadBadge: {position: 'absolute', top: 0, left: 0, padding: 11},
 });

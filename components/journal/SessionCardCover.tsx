@@ -4,10 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Media} from '../../models/media';
-import {overlayColors} from '../../stylesheets/themes';
-import {radius, spacing} from '../../stylesheets/tokens';
-import {AppText} from '../generic/AppText';
-import {MediaThumbnail} from '../media/MediaThumbnail';
+import {MediaBadge} from '../media/MediaBadge';
+import {MediaPicture} from '../media/MediaPicture';
 
 export function SessionCardCover({
   media,
@@ -19,19 +17,12 @@ export function SessionCardCover({
   const {t} = useTranslation();
   return (
     <View>
-      <MediaThumbnail
-        media={media}
-
-        style={styles.thumbnail}
-      />
+      <MediaPicture item={media} style={styles.picture} />
       {mediaCount > 1 && (
         <View
           aria-label={t('journal.mediaCount', {count: mediaCount})}
           style={styles.badge}>
-          <Images size={13} color={overlayColors.text} />
-          <AppText variant="caption" style={styles.count}>
-            {mediaCount}
-          </AppText>
+          <MediaBadge icon={Images} text={String(mediaCount)} />
         </View>
       )}
     </View>
@@ -39,18 +30,6 @@ export function SessionCardCover({
 }
 
 const styles = StyleSheet.create({
-  thumbnail: {width: '100%', aspectRatio: 2},
-  badge: {
-    position: 'absolute',
-    top: 10,
-    right: 10,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 3,
-    borderRadius: radius.pill,
-    backgroundColor: overlayColors.badge,
-  },
-  count: {color: overlayColors.text},
+  picture: {width: '100%', aspectRatio: 2},
+  badge: {position: 'absolute', top: 10, right: 10},
 });

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {hasSessions} from '../../services/database/sessionList';
 import {overlayColors} from '../../stylesheets/themes';
@@ -95,10 +95,10 @@ export function JournalScreen(): ReactElement {
   return (
     <Screen hasGradient>
       {isFilled === false && (
-        <>
+        <ScrollView contentContainerStyle={styles.emptyContent}>
           <JournalHeader isEmpty />
           <EmptyJournal />
-        </>
+        </ScrollView>
       )}
       {isFilled === true && (
         <>
@@ -119,6 +119,7 @@ export function JournalScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  emptyContent: {flexGrow: 1},
   headerContent: {...contentColumn, gap: spacing.md, paddingBottom: spacing.sm},
   logButton: {
     position: 'absolute',

@@ -17,6 +17,9 @@ import {useStoredLookupStatus} from './conditions/useStoredLookupStatus';
 import {NoteConflicts} from './NoteConflicts';
 import {WaveHeightFigure} from './WaveHeightFigure';
 
+/** A longer spot name takes smaller type, so that the conditions stay in view. */
+const MAX_TITLE_LENGTH = 24;
+
 /** Everything in Session Detail below the picture. */
 export function SessionFacts({detail}: {detail: SessionDetail}): ReactElement {
   const {t} = useTranslation();
@@ -24,14 +27,18 @@ export function SessionFacts({detail}: {detail: SessionDetail}): ReactElement {
   const {formatDay, formatTime, formatDuration} = useFormatter();
   const {runWrite} = useSaveAction();
   const {session, spot, board, conditions, number} = detail;
+  const name = spot?.name ?? t('session.unknownSpot');
   const lookupStatus = useStoredLookupStatus(session);
 
   return (
     <View style={styles.content}>
       <View>
         <View style={styles.row}>
-          <AppText role="heading" variant="title" style={styles.flexible}>
-            {spot?.name ?? t('session.unknownSpot')}
+          <AppText
+            role="heading"
+            variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            style={styles.name}>
+            {name}
           </AppText>
           <View style={styles.waveHeight}>
             <WaveHeightFigure
@@ -81,6 +88,7 @@ const styles = StyleSheet.create({
   content: {...contentColumn, gap: spacing.md, paddingTop: spacing.lg},
   row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
   flexible: {flex: 1},
+  name: {flex: 1, alignSelf: 'center'},
   waveHeight: {paddingTop: 6},
   notes: {paddingHorizontal: 2},
 });

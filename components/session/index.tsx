@@ -1,20 +1,14 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  ScrollView,
-  StatusBar,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {getLocalDateTime} from '../../models/localTime';
+import type {SessionDetail} from '../../services/database/sessionList';
 import {deleteSession} from '../../services/database/sessions';
 import {getSeaPalette} from '../../stylesheets/seaPalettes';
-import {createThemedStyles} from '../../stylesheets/ThemeContext';
-import {overlayColors} from '../../stylesheets/themes';
+import {createThemedStyles, useTheme} from '../../stylesheets/ThemeContext';
+import {statusBarScrim} from '../../stylesheets/themes';
 import {sizes, spacing} from '../../stylesheets/tokens';
 import {useAccount} from '../generic/AccountContext';
 import {useConfirmation} from '../generic/ConfirmationProvider';
@@ -31,7 +25,12 @@ import {useSession} from './useSession';
 
 const PICTURE_ASPECT_RATIO = 1.3;
 const MAX_PICTURE_HEIGHT = 420;
-const STATUS_BAR_SCRIM = [overlayColors.scrim, overlayColors.transparent];
+
+function isPictureDark({media, session}: SessionDetail): boolean {
+  return (
+    media.length > 0 || getSeaPalette(getLocalDateTime(session).hour).isSkyDark
+  );
+}
 
 export function SessionDetailScreen({
   route,
@@ -42,13 +41,19 @@ export function SessionDetailScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
-  const isFocused = useIsFocused();
+  const theme = useTheme();
   const {GradientView} = useDeviceServices();
   const {database} = useAccount();
   const requestConfirmation = useConfirmation();
   const {runSave} = useSaveAction();
   const detail = useSession(sessionId);
   const [isOverPicture, setIsOverPicture] = useState(true);
+
+  const isTopDark =
+    detail && isOverPicture ? isPictureDark(detail) : theme.isDark;
+  useEffect(() => {
+    navigation.setOptions({statusBarStyle: isTopDark ? 'light' : 'dark'});
+  }, [isTopDark, navigation]);
 
   async function confirmDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -81,14 +86,9 @@ export function SessionDetailScreen({
 
   return (
     <View style={styles.screen}>
-      {isFocused && isOverPicture && (
-        <StatusBar
-          barStyle={
-            hasMedia || palette.isSkyDark ? 'light-content' : 'dark-content'
-          }
-        />
-      )}
       <ScrollView
+        // Otherwise it takes the first tap in a conditions sheet, to close the keyboard.
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={event =>
           setIsOverPicture(
@@ -105,8 +105,8 @@ export function SessionDetailScreen({
                 height={pictureHeight}
               />
               <GradientView
-                colors={STATUS_BAR_SCRIM}
-                style={[styles.scrim, {height: insets.top + spacing.xl}]}
+                colors={statusBarScrim}
+                style={[styles.scrim, {height: toolbarHeight}]}
               />
             </>
           ) : (

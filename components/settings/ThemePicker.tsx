@@ -56,6 +56,7 @@ export function ThemePicker({value, onChange}: ThemePickerProps): ReactElement {
                 color={isSelected ? 'text' : 'textMuted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
                 isCentered>
                 {t(`settings.themes.${themeId}`)}
               </AppText>

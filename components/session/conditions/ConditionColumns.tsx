@@ -12,7 +12,9 @@ import {useTheme} from '../../../stylesheets/ThemeContext';
 import {sizes, spacing} from '../../../stylesheets/tokens';
 import {AppText} from '../../generic/AppText';
 import {Figure} from '../../generic/Figure';
+import {FirstLineSlot} from '../../generic/FirstLineSlot';
 import {Tappable} from '../../generic/Tappable';
+import {useFontScale} from '../../generic/useFontScale';
 import {DirectionArrow} from './DirectionArrow';
 import {
   CONDITION_SOURCES,
@@ -20,6 +22,9 @@ import {
   useConditionSummaries,
   type ConditionSource,
 } from './useConditionSummaries';
+
+// Three columns fit at 320 pt, and wrap with larger text.
+const MIN_COLUMN_WIDTH = 76;
 
 function FadeIn({children}: {children: ReactNode}): ReactElement {
   const opacity = useSharedValue(0);
@@ -60,6 +65,7 @@ export function ConditionColumns({
 }: ConditionColumnsProps): ReactElement {
   const {t} = useTranslation();
   const summaries = useConditionSummaries(values);
+  const flexBasis = MIN_COLUMN_WIDTH * useFontScale();
   return (
     <View style={styles.columns}>
       {CONDITION_SOURCES.map(source => {
@@ -71,7 +77,7 @@ export function ConditionColumns({
             aria-label={`${title}: ${figure?.text ?? t('conditions.missing')} ${detail}`.trim()}
             accessibilityHint={t('conditions.editHint')}
             onPress={() => onSelect(source)}
-            style={styles.column}>
+            style={[styles.column, {flexBasis}]}>
             <AppText variant="secondary" color="textMuted">
               {title}
             </AppText>
@@ -84,9 +90,9 @@ export function ConditionColumns({
                 </AppText>
               )}
               <View style={styles.detail}>
-                <View style={styles.detailIcon}>
+                <FirstLineSlot variant="secondary">
                   <DetailIcon source={source} values={values} />
-                </View>
+                </FirstLineSlot>
                 <AppText
                   variant="secondary"
                   color="chart"
@@ -103,9 +109,8 @@ export function ConditionColumns({
 }
 
 const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  column: {flexGrow: 1, minWidth: 72},
+  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  column: {flexGrow: 1},
   detail: {flexDirection: 'row', gap: 3},
-  detailIcon: {paddingTop: 2},
   detailText: {flexShrink: 1},
 });

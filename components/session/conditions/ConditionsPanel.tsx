@@ -81,7 +81,7 @@ export function ConditionsPanel({
       {lookupStatus && <LookupStatusText status={lookupStatus} />}
       <MissingReasons conditions={conditions} />
       {manualFields.length > 0 && (
-        <View style={styles.actionRow}>
+        <View style={[styles.actionRow, styles.manualRow]}>
           <IconText icon={Pencil} text={t('conditions.status.manual')} />
           <TextButton
             label={
@@ -113,8 +113,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
-  header: {marginVertical: -10},
-  title: {flex: 1},
+  header: {marginVertical: -spacing.md},
+  title: {flex: 1, paddingVertical: 14},
+  manualRow: {flexWrap: 'wrap'},
 });

@@ -11,7 +11,7 @@ import {spacing} from '../../../stylesheets/tokens';
 import {AppText} from '../../generic/AppText';
 import {Card} from '../../generic/Card';
 import {Chip} from '../../generic/Chip';
-import {ChipGroup} from '../../generic/ChipGroup';
+import {ChipScroller} from '../../generic/ChipScroller';
 import {joinDetails} from '../../generic/formatter';
 import {InlineError} from '../../generic/InlineError';
 import {Tappable} from '../../generic/Tappable';
@@ -61,7 +61,7 @@ export function SpotSection({
         <ChevronRight size={18} color={theme.textMuted} />
       </Tappable>
       {suggestedSpots.length > 0 && (
-        <ChipGroup>
+        <ChipScroller>
           {suggestedSpots.map(suggestedSpot => (
             <Chip
               key={suggestedSpot.id}
@@ -69,7 +69,7 @@ export function SpotSection({
               onPress={() => onChange(suggestedSpot)}
             />
           ))}
-        </ChipGroup>
+        </ChipScroller>
       )}
       <InlineError message={hasError ? t('session.errors.spot') : null} />
     </Card>
@@ -77,7 +77,7 @@ export function SpotSection({
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 10, paddingVertical: spacing.md},
+  card: {gap: 6, paddingTop: spacing.md, paddingBottom: 10},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   text: {flex: 1},
 });

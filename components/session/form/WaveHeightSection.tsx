@@ -16,6 +16,7 @@ import {
 import {createThemedStyles, useTheme} from '../../../stylesheets/ThemeContext';
 import {fonts, sizes, spacing, typography} from '../../../stylesheets/tokens';
 import {usePreferences} from '../../generic/AccountContext';
+import {AdjustableView} from '../../generic/AdjustableView';
 import {AppText} from '../../generic/AppText';
 import {Card} from '../../generic/Card';
 import {IconButton} from '../../generic/IconButton';
@@ -24,6 +25,9 @@ import {SectionLabel} from '../../generic/SectionLabel';
 import {useFormatter} from '../../generic/useFormatter';
 import {useNumberCodecs} from '../../generic/useNumberCodecs';
 import {useNumberText} from '../../generic/useNumberText';
+
+const DIGIT_WIDTH = 16;
+const INPUT_HIT_SLOP = {left: spacing.md, right: spacing.lg};
 
 export function WaveHeightSection(): ReactElement {
   const {t} = useTranslation();
@@ -43,6 +47,9 @@ export function WaveHeightSection(): ReactElement {
   const isSet = field.value !== null;
   const heightFt =
     field.value === null || Number.isNaN(field.value) ? 0 : field.value;
+  // The field is as wide as its text, so that the unit follows the number.
+  const inputWidth =
+    Math.max(1, textProps.value.length) * DIGIT_WIDTH + spacing.xs;
   const stopsFt = getStopsFt(heightUnit);
   const unit = t(`units.${heightUnit}`);
   const {min, max} = getWaveHeightRange(heightUnit);
@@ -52,64 +59,77 @@ export function WaveHeightSection(): ReactElement {
     unit,
   });
 
+  function stepHeight(direction: -1 | 1): void {
+    field.onChange(stepWaveHeight(heightFt, direction, heightUnit));
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.title}>
+        <View>
           <SectionLabel text={t('session.waveHeight')} />
           {field.value === 0 && (
             <AppText variant="secondaryMedium">{t('session.flat')}</AppText>
           )}
         </View>
-        <IconButton
-          icon={Minus}
-          label={t('session.smaller')}
-          onPress={() =>
-            field.onChange(stepWaveHeight(heightFt, -1, heightUnit))
-          }
-        />
-        <View style={styles.value}>
-          <TextInput
-            ref={field.ref}
-            aria-label={t('session.waveHeight')}
-            inputMode="decimal"
-            placeholder="?"
-            placeholderTextColor={theme.textMuted}
-            cursorColor={theme.accent}
-            keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-            maxLength={5}
-            maxFontSizeMultiplier={1.1}
-            selectTextOnFocus
-            style={[styles.input, fieldState.invalid && styles.invalid]}
-            {...textProps}
+        <View style={styles.stepper}>
+          <IconButton
+            icon={Minus}
+            label={t('session.smaller')}
+            onPress={() => stepHeight(-1)}
           />
-          <AppText variant="secondary" color="textMuted">
-            {unit}
-          </AppText>
+          <View style={styles.value}>
+            <TextInput
+              ref={field.ref}
+              aria-label={t('session.waveHeight')}
+              inputMode="decimal"
+              placeholder="?"
+              placeholderTextColor={theme.textMuted}
+              cursorColor={theme.accent}
+              keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+              maxLength={5}
+              maxFontSizeMultiplier={1.1}
+              selectTextOnFocus
+              hitSlop={INPUT_HIT_SLOP}
+              style={[
+                styles.input,
+                {width: inputWidth},
+                fieldState.invalid && styles.invalid,
+              ]}
+              {...textProps}
+            />
+            <AppText variant="secondary" color="textMuted">
+              {unit}
+            </AppText>
+          </View>
+          <IconButton
+            icon={Plus}
+            label={t('session.bigger')}
+            onPress={() => stepHeight(1)}
+          />
         </View>
-        <IconButton
-          icon={Plus}
-          label={t('session.bigger')}
-          onPress={() =>
-            field.onChange(stepWaveHeight(heightFt, 1, heightUnit))
-          }
-        />
       </View>
-      <Slider
-        aria-label={t('session.waveHeightSlider')}
-        aria-valuetext={
+      {/* The native slider reads no aria props, and would announce its position as a percentage. */}
+      <AdjustableView
+        label={t('session.waveHeightSlider')}
+        valueText={
           isSet ? formatHeight(heightFt).text : t('conditions.missing')
         }
-        value={findNearestStopIndex(heightFt, heightUnit)}
-        maximumValue={stopsFt.length - 1}
-        step={1}
-        tapToSeek
-        onValueChange={index => field.onChange(stopsFt[index])}
-        minimumTrackTintColor={theme.accent}
-        maximumTrackTintColor={theme.border}
-        thumbTintColor={isSet ? theme.accent : theme.textMuted}
-        style={styles.slider}
-      />
+        onAdjust={stepHeight}>
+        <View aria-hidden>
+          <Slider
+            value={findNearestStopIndex(heightFt, heightUnit)}
+            maximumValue={stopsFt.length - 1}
+            step={1}
+            tapToSeek
+            onValueChange={index => field.onChange(stopsFt[index])}
+            minimumTrackTintColor={theme.accent}
+            maximumTrackTintColor={theme.border}
+            thumbTintColor={isSet ? theme.accent : theme.textMuted}
+            style={styles.slider}
+          />
+        </View>
+      </AdjustableView>
       <InlineError message={fieldState.invalid ? rangeMessage : null} />
     </Card>
   );
@@ -117,16 +137,21 @@ export function WaveHeightSection(): ReactElement {
 
 const useStyles = createThemedStyles(theme =>
   StyleSheet.create({
-    card: {paddingTop: spacing.md, paddingBottom: spacing.sm},
-    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-    title: {flex: 1},
+    card: {paddingTop: spacing.md, paddingBottom: 6},
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+    },
+    stepper: {flexDirection: 'row', alignItems: 'center', marginLeft: 'auto'},
     value: {
       flexDirection: 'row',
       alignItems: 'baseline',
-      paddingRight: spacing.sm,
+      justifyContent: 'center',
+      minWidth: 76,
     },
     input: {
-      width: 58,
       height: sizes.touchTarget,
       padding: 0,
       fontFamily: fonts.display,
@@ -136,6 +161,6 @@ const useStyles = createThemedStyles(theme =>
       outlineWidth: 0,
     },
     invalid: {color: theme.danger},
-    slider: {height: 40},
+    slider: {height: sizes.touchTarget},
   }),
 );
