@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Switch} from 'react-native';
+import {StyleSheet, Switch} from 'react-native';
 
 import {useTheme} from '../../stylesheets/ThemeContext';
 import type {IconComponent} from './icons';
@@ -24,14 +24,19 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native switch does not read aria-label.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={{false: theme.border, true: theme.accent}}
           thumbColor={value ? theme.onAccent : theme.textMuted}
           ios_backgroundColor={theme.border}
+          style={styles.control}
         />
       }
     />
   );
 }
+
+// On iOS, the switch's own style aligns it to the top of the row.
+const styles = StyleSheet.create({control: {alignSelf: 'center'}});

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -16,6 +16,7 @@ import {
 } from '../../../models/tideCurve';
 import {createThemedStyles} from '../../../stylesheets/ThemeContext';
 import {radius, spacing} from '../../../stylesheets/tokens';
+import {AdjustableView} from '../../generic/AdjustableView';
 import {AppText} from '../../generic/AppText';
 import {joinDetails} from '../../generic/formatter';
 import {TideCurve} from '../../generic/TideCurve';
@@ -29,7 +30,6 @@ const CHART_HEIGHT = 84;
 const DOT_SIZE = 12;
 const CROSSHAIR_STEP_MS = 5 * MINUTE_MS;
 const SCREEN_READER_STEP_MS = 30 * MINUTE_MS;
-const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface TideChartProps extends TideCurveSource {
   utcOffsetMin: number;
@@ -65,16 +65,6 @@ export function TideChart({
     }
   }
 
-  function handleAccessibilityAction({
-    nativeEvent,
-  }: AccessibilityActionEvent): void {
-    moveCrosshair(
-      selectedMs +
-        (nativeEvent.actionName === 'increment' ? 1 : -1) *
-          SCREEN_READER_STEP_MS,
-    );
-  }
-
   const pan = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-6, 6],
@@ -101,13 +91,12 @@ export function TideChart({
   return (
     <View style={styles.container}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="slider"
-          aria-label={t('conditions.tideChart')}
-          aria-valuetext={reading}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
+        <AdjustableView
+          label={t('conditions.tideChart')}
+          valueText={reading}
+          onAdjust={direction =>
+            moveCrosshair(selectedMs + direction * SCREEN_READER_STEP_MS)
+          }
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
           style={styles.chart}>
           {width > 0 && (
@@ -138,7 +127,7 @@ export function TideChart({
               </View>
             </>
           )}
-        </View>
+        </AdjustableView>
       </GestureDetector>
       <View style={styles.extremes}>
         {findBracketingExtremes(source.extremes, selectedMs)?.map(extreme => (
