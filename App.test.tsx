@@ -64,3 +64,59 @@ it('recovers from a screen that throws', async () => {
 
   expect(await screen.findByText('Log a session')).toBeOnTheScreen();
 });
+
+describe('on a phone', () => {
+  function getStackScreenProps(): Record<string, unknown>[] {
+    return screen.container
+      .queryAll(node => node.type === 'RNSScreen' && node.props.screenId)
+      .map(node => node.props);
+  }
+
+  async function openForm(): Promise<void> {
+    await render(<App deviceServices={deviceServices} />);
+    await fireEvent.press(await screen.findByText('Log a session'));
+    await screen.findByText('Save session');
+  }
+
+  async function logSessionAtUluwatu(): Promise<void> {
+    deviceServices.controls.setPosition({lat: -8.815, lon: 115.088});
+    await openForm();
+    await screen.findByText('Uluwatu');
+    await fireEvent.press(screen.getByRole('radio', {name: '4 stars'}));
+    await fireEvent.press(screen.getByText('Save session'));
+    await screen.findByRole('button', {name: 'Delete'});
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['noon', '2026-07-01T04:00:00Z', 'dark'],
+    ['midnight', '2026-07-01T16:00:00Z', 'light'],
+  ])(
+    'sets the status bar on the native screen of a session at %s',
+    async (_name, now, expectedStyle) => {
+      jest.useFakeTimers({now: new Date(now), advanceTimers: true});
+
+      await logSessionAtUluwatu();
+
+      expect(getStackScreenProps().at(-1)?.statusBarStyle).toBe(expectedStyle);
+    },
+  );
+
+  it('leaves a drag across Session Detail to the tide chart', async () => {
+    await logSessionAtUluwatu();
+
+    expect(getStackScreenProps().at(-1)?.fullScreenSwipeEnabled).toBe('false');
+  });
+
+  it('lets a screen reader adjust the wave height', async () => {
+    await openForm();
+    const slider = screen.getByRole('slider', {name: 'Wave height slider'});
+
+    await fireEvent(slider, 'accessibilityAction', {
+      nativeEvent: {actionName: 'increment'},
+    });
+
+    expect(slider).toHaveAccessibilityValue({text: '0.5 ft'});
+  });
+});

@@ -1,7 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useEffect, useMemo, type ReactElement} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
-import {StatusBar} from 'react-native';
 
 import type {AccountState} from '../services/account';
 import {createNavigationTheme} from '../stylesheets/navigationTheme';
@@ -69,7 +68,6 @@ export function AppContent(): ReactElement | null {
   }
   return (
     <ThemeContext value={theme}>
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <ErrorBoundary FallbackComponent={CrashScreen}>
         {state.status === 'failed' ? (
           <RecoveryScreen

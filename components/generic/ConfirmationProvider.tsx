@@ -98,7 +98,11 @@ export function ConfirmationProvider({
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      <View aria-hidden={request !== null} style={styles.content}>
+      <View
+        aria-hidden={request !== null}
+        // Flattening would reparent every native screen when aria-hidden changes.
+        collapsable={false}
+        style={styles.content}>
         {children}
       </View>
       {request && <ConfirmationSheet {...request} />}

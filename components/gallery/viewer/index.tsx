@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, type ReactElement} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {ThemeContext} from '../../../stylesheets/ThemeContext';
 import {themes} from '../../../stylesheets/themes';
@@ -28,7 +28,6 @@ export function MediaViewerScreen({
       <View
         onAccessibilityEscape={() => navigation.goBack()}
         style={styles.screen}>
-        {isFocused && <StatusBar barStyle="light-content" />}
         {items && !isEmpty && (
           <Viewer items={items} onEndReached={loadNextPage} {...route.params} />
         )}
