@@ -2,11 +2,10 @@
 import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import type {PhotoEdit} from '../../models/media';
-import type {Attachment} from '../../models/mediaDraft';
 import {listGalleryItems} from '../../services/database/gallery';
-import {saveMediaDraft, savePhotoEdit} from '../../services/database/media';
+import {savePhotoEdit} from '../../services/database/media';
 import {TransferError} from '../../services/device/transferError';
-import {logSession} from '../support/journal';
+import {logSessionWithPhoto, ONE_PIXEL_PNG} from '../support/photos';
 import {
   SERVER_STARTUP_TIMEOUT_MS,
   startRealServer,
@@ -18,10 +17,6 @@ import type {TestAccount} from '../support/testAccount';
 import {setUpTestApps} from '../support/testApp';
 import type {TestApp} from '../support/testApp';
 
-const ONE_PIXEL_PNG = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
-  'base64',
-);
 const PHOTO_EDIT: PhotoEdit = {
   crop: {x: 0.125, y: 0, w: 0.75, h: 1},
   rotation: 90,
@@ -48,21 +43,6 @@ async function launchSignedInApp(): Promise<TestApp> {
   app.getAccount().sync.start();
   await app.waitForSync('backedUp');
   return app;
-}
-
-async function logSessionWithPhoto(app: TestApp): Promise<Attachment> {
-  const {database, media} = app.getAccount();
-  const uri = app.device.files.createTemporaryFile('photo.png', ONE_PIXEL_PNG);
-  const {attachments} = await media.importPickedMedia(
-    [{kind: 'photo', uri}],
-    1,
-  );
-  const session = await logSession(database);
-  await saveMediaDraft(database, session.id, {
-    added: attachments,
-    removedIds: [],
-  });
-  return attachments[0];
 }
 
 beforeAll(async () => {
