@@ -60,7 +60,8 @@ export function OverlayContent({
           fontSize: size,
           lineHeight: size * LINE_HEIGHT,
           paddingHorizontal: size * 0.15,
-          textShadowRadius: size * 0.08,
+          textShadowColor: overlayColors.scrim,
+          textShadowRadius: size * 0.1,
           textShadowOffset: {width: 0, height: size * 0.03},
         },
       ]}>
@@ -73,6 +74,5 @@ const styles = StyleSheet.create({
   text: {
     fontFamily: fonts.display,
     textAlign: 'center',
-    textShadowColor: overlayColors.shadow,
   },
 });
