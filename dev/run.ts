@@ -49,6 +49,8 @@ async function main(): Promise<void> {
   await importSampleForecast(config);
   const demoLogin = await seedDemoAccount(config);
 
+  // Metro passes this address to the phone's bundle (index.js).
+  process.env.EXPO_PUBLIC_API_URL ??= config.apiUrl;
   const metro = await startMetro(createLogger('metro'));
   exitWithProcess('metro', metro);
   const preview = await startPreviewServer({
