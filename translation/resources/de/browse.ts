@@ -1,7 +1,7 @@
 export const totals = {
   sessions_one: 'Session',
   sessions_other: 'Sessions',
-  thisMonth: 'im Monat',
+  thisMonth: 'diesen Monat',
   inTheWater: 'im Wasser',
   spots_one: 'Spot',
   spots_other: 'Spots',

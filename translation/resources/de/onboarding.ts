@@ -7,8 +7,8 @@ export const welcome = {
   newPasswordHint: 'Passwort, ab {{min}} Zeichen',
   showPassword: 'Passwort zeigen',
   hidePassword: 'Passwort verbergen',
-  requestCode: 'Lieber einen Code per E-Mail',
-  privacy: 'Ganz privat. Ohne Werbung und Tracker.',
+  requestCode: 'Code per E-Mail',
+  privacy: 'Privat. Ohne Werbung und Tracker.',
   code: 'Code',
   codeTitle: 'Schau in dein Postfach',
   codeMessage:

@@ -1,11 +1,11 @@
 export const settings = {
   theme: 'Design',
   themes: {
-    dawn: 'Morgen',
+    dawn: 'Früh',
     day: 'Tag',
     dusk: 'Abend',
     ocean: 'Ozean',
-    oled: 'Schwarz',
+    oled: 'Nacht',
   },
   height: 'Höhe',
   wind: 'Wind',
@@ -21,7 +21,7 @@ export const account = {
   codeHint: 'Ein Code per E-Mail geht auch immer',
   since: 'Bei Glassoff seit {{month}}',
   unconfirmedTitle: 'Bestätige deine E-Mail',
-  fixAddress: 'Adresse ändern',
+  fixAddress: 'Korrigieren',
   unconfirmedMessage: 'Wir haben einen Code an {{email}} geschickt.',
   enterCode: 'Code eingeben',
   forgotPasswordTitle: 'Passwort vergessen?',

@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Glassoff',
-  tagline: 'Cada baño, para el recuerdo.',
+  tagline: 'Cada sesión, un recuerdo.',
   back: 'Atrás',
   close: 'Cerrar',
   cancel: 'Cancelar',
@@ -32,7 +32,7 @@ export const common = {
 
 export const tabs = {
   journal: 'Diario',
-  calendar: 'Calendario',
+  calendar: 'Agenda',
   gallery: 'Galería',
   map: 'Mapa',
   settings: 'Ajustes',

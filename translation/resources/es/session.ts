@@ -14,7 +14,7 @@ export const session = {
     stars4: 'Muy buena',
     stars5: 'Épica',
   },
-  waveHeight: 'Tamaño de ola',
+  waveHeight: 'Olas',
   flat: 'Plato',
   smaller: 'Olas más pequeñas',
   bigger: 'Olas más grandes',

@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Glassoff',
-  tagline: 'Chaque session, en mémoire.',
+  tagline: 'Chaque session, un souvenir.',
   back: 'Retour',
   close: 'Fermer',
   cancel: 'Annuler',
@@ -32,7 +32,7 @@ export const common = {
 
 export const tabs = {
   journal: 'Journal',
-  calendar: 'Calendrier',
+  calendar: 'Agenda',
   gallery: 'Galerie',
   map: 'Carte',
   settings: 'Réglages',

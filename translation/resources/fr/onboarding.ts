@@ -7,7 +7,7 @@ export const welcome = {
   newPasswordHint: 'Mot de passe, {{min}} car. min.',
   showPassword: 'Afficher le mot de passe',
   hidePassword: 'Masquer le mot de passe',
-  requestCode: 'Recevoir un code par e-mail',
+  requestCode: 'Plutôt un code par e-mail',
   privacy: 'Rien qu’à toi. Sans pub ni traceurs.',
   code: 'Code',
   codeTitle: 'Regarde tes e-mails',

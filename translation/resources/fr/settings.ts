@@ -21,7 +21,7 @@ export const account = {
   codeHint: 'Un code par e-mail marche toujours aussi',
   since: 'Sur Glassoff depuis {{month}}',
   unconfirmedTitle: 'Confirme ton e-mail',
-  fixAddress: 'Corriger l’adresse',
+  fixAddress: 'Corriger',
   unconfirmedMessage: 'On a envoyé un code à {{email}}.',
   enterCode: 'Saisir le code',
   forgotPasswordTitle: 'Mot de passe oublié ?',

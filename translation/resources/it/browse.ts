@@ -2,7 +2,7 @@ export const totals = {
   sessions_one: 'sessione',
   sessions_many: 'sessioni',
   sessions_other: 'sessioni',
-  thisMonth: 'nel mese',
+  thisMonth: 'questo mese',
   inTheWater: 'in acqua',
   spots_one: 'spot',
   spots_many: 'spot',

@@ -32,7 +32,7 @@ export const common = {
 
 export const tabs = {
   journal: 'Diario',
-  calendar: 'Calendario',
+  calendar: 'Agenda',
   gallery: 'Galleria',
   map: 'Mappa',
   settings: 'Opzioni',

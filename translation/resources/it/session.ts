@@ -14,7 +14,7 @@ export const session = {
     stars4: 'Molto bella',
     stars5: 'Epica',
   },
-  waveHeight: 'Altezza onde',
+  waveHeight: 'Onde',
   flat: 'Piatto',
   smaller: 'Onde più piccole',
   bigger: 'Onde più grandi',

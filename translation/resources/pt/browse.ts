@@ -141,7 +141,7 @@ export const bestConditions = {
   wind: 'Vento',
   tide: 'Maré',
   board: 'Prancha',
-  rising: 'Enchendo',
+  rising: 'Subindo',
   falling: 'Vazando',
   slack: 'Parada',
   boardStars: 'nota média {{stars}}',

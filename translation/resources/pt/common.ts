@@ -32,7 +32,7 @@ export const common = {
 
 export const tabs = {
   journal: 'Diário',
-  calendar: 'Calendário',
+  calendar: 'Agenda',
   gallery: 'Galeria',
   map: 'Mapa',
   settings: 'Ajustes',

@@ -7,7 +7,7 @@ export const welcome = {
   newPasswordHint: 'Senha, {{min}}+ caracteres',
   showPassword: 'Mostrar senha',
   hidePassword: 'Ocultar senha',
-  requestCode: 'Prefiro um código por e-mail',
+  requestCode: 'Receber código por e-mail',
   privacy: 'Só seu. Sem anúncios nem rastreio.',
   code: 'Código',
   codeTitle: 'Confira seu e-mail',

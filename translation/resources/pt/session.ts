@@ -14,7 +14,7 @@ export const session = {
     stars4: 'Altas ondas',
     stars5: 'Épica',
   },
-  waveHeight: 'Tamanho da onda',
+  waveHeight: 'Ondas',
   flat: 'Flat',
   smaller: 'Ondas menores',
   bigger: 'Ondas maiores',
@@ -71,7 +71,7 @@ export const conditions = {
   comingFrom: 'Vem de',
   trend: 'Tendência',
   trends: {
-    rising: 'Enchendo',
+    rising: 'Subindo',
     falling: 'Vazando',
     slack: 'Parada',
   },
