@@ -4,6 +4,7 @@ import {startService} from '../../dev/stack/backend';
 import {findFreePort, LOOPBACK_HOST} from '../../dev/stack/ports';
 import type {RunningProcess} from '../../dev/stack/processes';
 import {getMedia} from '../../services/database/media';
+import {media as mediaTable} from '../../services/database/schema';
 import {updateSession} from '../../services/database/sessions';
 import {logSession} from '../support/journal';
 import {logSessionWithPhoto} from '../support/photos';
@@ -94,6 +95,9 @@ it('sends the text while the media directory is unwritable, and the photo afterw
     photoId = (await logSessionWithPhoto(phone)).id;
     await waitForStatus(phone, {state: 'needsAttention', failedUploadCount: 1});
     await waitForLogLine('MEDIA_DIRECTORY is not writable');
+    expect(
+      await phone.getAccount().database.orm.select().from(mediaTable),
+    ).toMatchObject([{uploadErrorCode: 'service_unavailable'}]);
     expect(await fixture.listServerIds('/sessions')).toHaveLength(1);
     expect(await fixture.listServerIds('/media')).toEqual([]);
   } finally {
