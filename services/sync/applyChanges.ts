@@ -1,3 +1,4 @@
+import {ne, sql} from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 import {mergeBoards} from '../../models/board';
 import type {MediaRecord} from '../../models/media';
@@ -55,7 +56,7 @@ async function excludeTombstoned<T>(
   return records.filter(record => !tombstonedIds.has(getId(record)));
 }
 
-async function insertMedia(
+async function upsertMedia(
   transaction: Transaction,
   records: MediaRecord[],
 ): Promise<void> {
@@ -71,13 +72,19 @@ async function insertMedia(
     undeletedRecords,
     item => item.sessionId,
   );
+  // The only field of a stored item that can change.
+  const createdAt = sql`excluded.created_at`;
   for (const batch of splitIntoBatches(liveRecords)) {
-    const insertedRows = await transaction.orm
+    const changedRows = await transaction.orm
       .insert(media)
       .values(batch.map(record => ({...record, uploadState: 'done' as const})))
-      .onConflictDoNothing()
+      .onConflictDoUpdate({
+        target: media.id,
+        set: {createdAt},
+        setWhere: ne(media.createdAt, createdAt),
+      })
       .returning({id: media.id});
-    if (insertedRows.length > 0) {
+    if (changedRows.length > 0) {
       transaction.markChanged('media');
     }
   }
@@ -109,5 +116,5 @@ export async function applyChanges(
     session => session.id,
   );
   await mergeIntoStore(transaction, sessionStore, mergeSessions, liveSessions);
-  await insertMedia(transaction, changes.media);
+  await upsertMedia(transaction, changes.media);
 }

@@ -55,6 +55,18 @@ it('waits longer for a page than for other responses', async () => {
   expect((await getSyncState(fixture.database)).cursor).toBe(500);
 });
 
+it('changes only createdAt of a media item that it already has', async () => {
+  const {id} = await logSession(fixture.database);
+  const photo = await insertPhotoRow(fixture.database, id);
+  const createdAt = '2026-03-07T16:00:00.000Z';
+
+  await pullChange('media', photo.id, {...photo, createdAt, localPath: null});
+
+  expect((await readSession(fixture.database, id)).media).toMatchObject([
+    {createdAt, localPath: photo.localPath},
+  ]);
+});
+
 it('accepts a session that arrives before its spot', async () => {
   const otherDatabase = await createTestDatabase();
   const spotId = await createSpot(otherDatabase, REEF);

@@ -14,7 +14,7 @@ from glassoff.database import DbSession
 from glassoff.errors import ApiError, NotFoundError
 from glassoff.media import service
 from glassoff.media.models import Media
-from glassoff.media.schemas import MediaRecord, MediaUpload
+from glassoff.media.schemas import MediaRecord, MediaUpdate, MediaUpload
 from glassoff.media.storage import get_stored_files
 from glassoff.media.uploads import store_upload
 from glassoff.media.videos import MAX_VIDEO_BYTES
@@ -90,6 +90,19 @@ def list_media(owner_id: OwnerId, db_session: DbSession, page: PageQuery) -> Pag
 @router.get("/{media_id}")
 def get_media(owner_id: OwnerId, db_session: DbSession, media_id: UUID) -> MediaRecord:
     return MediaRecord.model_validate(get_owned(db_session, Media, owner_id, media_id))
+
+
+@router.patch(
+    "/{media_id}",
+    response_model=MediaRecord,
+    responses={204: {"description": "The item is deleted, so nothing changed"}},
+)
+def update_media(
+    owner_id: OwnerId, db_session: DbSession, media_id: UUID, request: MediaUpdate
+) -> Media | Response:
+    """Change `createdAt`, which orders the items of a session."""
+    media = service.update_media(db_session, owner_id, media_id, request)
+    return media or Response(status_code=204)
 
 
 @router.delete("/{media_id}", status_code=204)

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import Field, Json, WithJsonSchema
 
-from glassoff.schemas import STORABLE_TEXT, ApiModel, Instant
+from glassoff.schemas import STORABLE_TEXT, ApiModel, Instant, create_optional_field
 
 MediaKind = Literal["photo", "video"]
 Fraction = Annotated[float, Field(ge=0, le=1)]
@@ -59,3 +59,9 @@ class MediaUpload(ApiModel):
         WithJsonSchema({"type": "string", "description": "A PhotoEdit as JSON text"}),
     ] = None
     created_at: Instant | None = None
+
+
+class MediaUpdate(ApiModel):
+    """The other fields describe the file, which never changes."""
+
+    created_at: Instant = create_optional_field()
