@@ -1,46 +1,73 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
-import App from './App';
-import {createCredentials, saveCredentials} from './services/account/storage';
-import {createFakeDeviceServices} from './test/fakes';
+import {DEFAULT_PREFERENCES} from './models/preferences';
+import {savePreferences} from './services/account/storage';
+import * as builtInSpots from './services/database/builtInSpots';
+import * as sessionList from './services/database/sessionList';
+import {chooseStars, saveForm, setUpApp} from './test/support/appFixture';
+import {logSession} from './test/support/journal';
 
-const USER = {
-  id: '0b9d2c1e-6f0a-4f55-9d53-3c1f8a7e2b10',
-  email: 'surfer@example.com',
-  isEmailConfirmed: true,
-  hasPassword: true,
-  createdAt: '2026-01-01T00:00:00Z',
-  themeId: 'dawn',
-  heightUnit: 'ft',
-  windUnit: 'kn',
-} as const;
-
-let deviceServices: ReturnType<typeof createFakeDeviceServices>;
-
-beforeEach(async () => {
-  deviceServices = createFakeDeviceServices({isOnline: false});
-  await saveCredentials(
-    deviceServices.secureStorage,
-    createCredentials({accessToken: 'token', user: USER}),
-  );
-});
-
-afterEach(() => {
-  deviceServices.controls.dispose();
-  jest.restoreAllMocks();
-});
+const app = setUpApp();
 
 it('opens the journal without a connection', async () => {
-  await render(<App deviceServices={deviceServices} />);
+  await app.renderApp();
 
   expect(await screen.findByText('Log a session')).toBeOnTheScreen();
 });
 
+describe('startup', () => {
+  beforeEach(() => app.seedJournal(logSession));
+
+  // Every request, the reachability check included, follows the subscription.
+  it('uses no network until the first Journal page has been read', async () => {
+    const subscribe = jest.spyOn(app.deviceServices.network, 'subscribe');
+    const {listSessions} = sessionList;
+    const pageDelay = Promise.withResolvers<void>();
+    jest
+      .spyOn(sessionList, 'listSessions')
+      .mockImplementation((...parameters) =>
+        pageDelay.promise.then(() => listSessions(...parameters)),
+      );
+    await app.renderApp();
+    await screen.findByText('Log');
+    expect(subscribe).not.toHaveBeenCalled();
+
+    pageDelay.resolve();
+
+    await screen.findByText('Steamer Lane');
+    expect(subscribe).toHaveBeenCalled();
+  });
+
+  it('shows the first Journal page without the built-in spot list', async () => {
+    const getBuiltInSpots = jest.spyOn(builtInSpots, 'getBuiltInSpots');
+    await app.renderApp();
+
+    await screen.findByText('Steamer Lane');
+    expect(getBuiltInSpots).not.toHaveBeenCalled();
+  });
+
+  it('applies no theme but the stored one, and hides the launch screen', async () => {
+    const {deviceServices} = app;
+    await savePreferences(deviceServices.preferenceStorage, {
+      ...DEFAULT_PREFERENCES,
+      themeId: 'oled',
+    });
+    const applyAppearance = jest.spyOn(deviceServices, 'applyAppearance');
+    await app.renderApp();
+
+    await screen.findByText('Steamer Lane');
+    expect(applyAppearance.mock.calls).toEqual([
+      [{isDark: true, backgroundColor: '#000000'}],
+    ]);
+    expect(deviceServices.controls.isSplashScreenVisible()).toBe(false);
+  });
+});
+
 it('recovers from a database that fails to open', async () => {
   jest
-    .spyOn(deviceServices.database, 'open')
+    .spyOn(app.deviceServices.database, 'open')
     .mockRejectedValueOnce(new Error('disk is full'));
-  await render(<App deviceServices={deviceServices} />);
+  await app.renderApp();
 
   await screen.findByText('Your journal didn’t open');
   await fireEvent.press(screen.getByText('Try again'));
@@ -51,11 +78,11 @@ it('recovers from a database that fails to open', async () => {
 it('recovers from a screen that throws', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const uses24HourClock = jest
-    .spyOn(deviceServices.localization, 'uses24HourClock')
+    .spyOn(app.deviceServices.localization, 'uses24HourClock')
     .mockImplementation(() => {
       throw new Error('render failed');
     });
-  await render(<App deviceServices={deviceServices} />);
+  await app.renderApp();
   await fireEvent.press(await screen.findByText('Log a session'));
 
   await screen.findByText('That was a wipeout');
@@ -72,19 +99,12 @@ describe('on a phone', () => {
       .map(node => node.props);
   }
 
-  async function openForm(): Promise<void> {
-    await render(<App deviceServices={deviceServices} />);
-    await fireEvent.press(await screen.findByText('Log a session'));
-    await screen.findByText('Save session');
-  }
-
   async function logSessionAtUluwatu(): Promise<void> {
-    deviceServices.controls.setPosition({lat: -8.815, lon: 115.088});
-    await openForm();
+    app.deviceServices.controls.setPosition({lat: -8.815, lon: 115.088});
+    await app.openForm();
     await screen.findByText('Uluwatu');
-    await fireEvent.press(screen.getByRole('radio', {name: '4 stars'}));
-    await fireEvent.press(screen.getByText('Save session'));
-    await screen.findByRole('button', {name: 'Delete'});
+    await chooseStars(4);
+    await saveForm();
   }
 
   afterEach(() => jest.useRealTimers());
@@ -110,7 +130,7 @@ describe('on a phone', () => {
   });
 
   it('lets a screen reader adjust the wave height', async () => {
-    await openForm();
+    await app.openForm();
     const slider = screen.getByRole('slider', {name: 'Wave height slider'});
 
     await fireEvent(slider, 'accessibilityAction', {

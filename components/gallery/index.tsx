@@ -9,6 +9,7 @@ import {seaPalettes} from '../../stylesheets/seaPalettes';
 import {contentColumn, spacing} from '../../stylesheets/tokens';
 import {Button} from '../generic/Button';
 import {EmptyState} from '../generic/EmptyState';
+import {NO_SCROLL_ANCHORING} from '../generic/listOptions';
 import {Screen} from '../generic/Screen';
 import {SectionLabel} from '../generic/SectionLabel';
 import {TabHeader} from '../generic/TabHeader';
@@ -18,8 +19,6 @@ import {GalleryTile} from './GalleryTile';
 import {useGalleryItems} from './useGalleryItems';
 
 const TILE_GAP = 2;
-// The default keeps the first visible row in position, which would hide a new photo.
-const UNANCHORED = {disabled: true};
 
 export function GalleryScreen(): ReactElement {
   const {t} = useTranslation();
@@ -81,7 +80,7 @@ export function GalleryScreen(): ReactElement {
           getItemType={row => row.type}
           onEndReached={loadNextPage}
           onEndReachedThreshold={2}
-          maintainVisibleContentPosition={UNANCHORED}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           contentContainerStyle={styles.list}
         />
       )}

@@ -13,6 +13,7 @@ import {
   type SessionListItem,
 } from '../../services/database/sessionList';
 import {contentColumn, spacing} from '../../stylesheets/tokens';
+import {NO_SCROLL_ANCHORING} from '../generic/listOptions';
 import {SectionLabel} from '../generic/SectionLabel';
 import {usePagedDatabaseQuery} from '../generic/useDatabaseQuery';
 import {useFormatter} from '../generic/useFormatter';
@@ -20,8 +21,6 @@ import {SessionCard} from './SessionCard';
 
 /** Leaves the last card clear of a floating button. */
 const END_PADDING = 64;
-// The default keeps the first visible row in position, which would hide a newly logged session.
-const UNANCHORED = {disabled: true};
 
 interface Row {
   item: SessionListItem;
@@ -46,6 +45,8 @@ interface SessionListProps {
   header?: ReactElement;
   /** Shown below the header when no session matches. */
   empty?: ReactElement;
+  /** Called once the first page has been read. */
+  onLoad?: () => void;
 }
 
 /** The paged, newest-first list of session cards that every screen uses. */
@@ -53,6 +54,7 @@ export function SessionList({
   filter,
   header,
   empty,
+  onLoad,
 }: SessionListProps): ReactElement {
   const insets = useSafeAreaInsets();
   const {formatDate, formatDay} = useFormatter();
@@ -67,6 +69,12 @@ export function SessionList({
     read: (database, cursor) => listSessions(database, filter, cursor),
   });
   const rows = useMemo(() => buildRows(items ?? []), [items]);
+  const isLoaded = items !== undefined;
+  useEffect(() => {
+    if (isLoaded) {
+      onLoad?.();
+    }
+  }, [isLoaded, onLoad]);
   const filterKey = hashKey([filter]);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -101,7 +109,7 @@ export function SessionList({
       ListEmptyComponent={items && empty}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={UNANCHORED}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{paddingBottom: insets.bottom + END_PADDING}}

@@ -85,12 +85,11 @@ export function JournalScreen(): ReactElement {
 
   // Network work starts behind the first page's read, so it never delays it.
   const {sync} = useAccount();
-  const hasRead = isFilled !== undefined;
   useEffect(() => {
-    if (hasRead) {
+    if (isFilled === false) {
       sync.start();
     }
-  }, [hasRead, sync]);
+  }, [isFilled, sync]);
 
   return (
     <Screen hasGradient>
@@ -105,6 +104,7 @@ export function JournalScreen(): ReactElement {
           <SessionList
             filter={ALL_SESSIONS}
             header={<JournalHeader isEmpty={false} />}
+            onLoad={sync.start}
           />
           <Button
             icon={Plus}

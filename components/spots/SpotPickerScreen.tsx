@@ -16,6 +16,7 @@ import {EmptyState} from '../generic/EmptyState';
 import {ListRow} from '../generic/ListRow';
 import {Notice} from '../generic/Notice';
 import {RowGroup} from '../generic/RowGroup';
+import {NO_SCROLL_ANCHORING} from '../generic/listOptions';
 import {Screen} from '../generic/Screen';
 import {SearchField} from '../generic/SearchField';
 import {StackHeader} from '../generic/StackHeader';
@@ -24,8 +25,6 @@ import {useDatabaseQuery} from '../generic/useDatabaseQuery';
 import {usePosition} from '../generic/usePosition';
 import type {ScreenProps} from '../routes';
 import {SpotPickerRow, type SpotRowData} from './SpotPickerRow';
-
-const UNANCHORED = {disabled: true};
 
 function buildSection(
   title: string,
@@ -157,7 +156,7 @@ export function SpotPickerScreen({
             />
           )
         }
-        maintainVisibleContentPosition={UNANCHORED}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{paddingBottom: insets.bottom + spacing.lg}}
