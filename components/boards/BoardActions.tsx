@@ -11,12 +11,12 @@ import {
   getBoard,
   setBoardRetired,
 } from '../../services/database/boards';
-import {InUseError} from '../../services/database/errors';
 import {useAccount} from '../generic/AccountContext';
 import {useConfirmation} from '../generic/ConfirmationProvider';
 import {ListRow} from '../generic/ListRow';
 import {RowGroup} from '../generic/RowGroup';
 import {showToast} from '../generic/ToastHost';
+import {useRecordDeletion} from '../generic/useRecordDeletion';
 import {useSaveAction} from '../generic/useSaveAction';
 
 interface BoardActionsProps {
@@ -32,6 +32,7 @@ export function BoardActions({
   const {database} = useAccount();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const confirmAndDelete = useRecordDeletion();
   const {runSave} = useSaveAction();
   const [isRetired, setIsRetired] = useState(board.retired);
 
@@ -54,30 +55,17 @@ export function BoardActions({
   }
 
   async function requestDeletion(): Promise<void> {
-    const sessionCount = (await getBoard(database, board.id))?.sessionCount;
-    if (sessionCount !== undefined && sessionCount > 0) {
-      return offerRetirement(sessionCount);
-    }
-    const isConfirmed = await requestConfirmation({
+    await confirmAndDelete({
       title: t('boards.deleteTitle', {name: board.name}),
       message: t('boards.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      sessionCount: (await getBoard(database, board.id))?.sessionCount ?? 0,
+      async deleteRecord() {
+        await deleteBoard(database, board.id);
+        showToast(t('boards.deletedToast'));
+        onDeleted();
+      },
+      onInUse: offerRetirement,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await deleteBoard(database, board.id);
-      showToast(t('boards.deletedToast'));
-      onDeleted();
-    } catch (error) {
-      if (!(error instanceof InUseError)) {
-        throw error;
-      }
-      // Another device's session arrived while the confirmation was open.
-      await offerRetirement(error.sessionCount);
-    }
   }
 
   return (

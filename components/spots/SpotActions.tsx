@@ -6,12 +6,12 @@ import {useTranslation} from 'react-i18next';
 
 import type {Spot} from '../../models/spot';
 import {deleteSpot} from '../../services/database/customSpots';
-import {InUseError} from '../../services/database/errors';
 import {useAccount} from '../generic/AccountContext';
 import {useConfirmation} from '../generic/ConfirmationProvider';
 import {ListRow} from '../generic/ListRow';
 import {RowGroup} from '../generic/RowGroup';
 import {showToast} from '../generic/ToastHost';
+import {useRecordDeletion} from '../generic/useRecordDeletion';
 import {useSaveAction} from '../generic/useSaveAction';
 import {useCustomSpots} from './useCustomSpots';
 
@@ -25,6 +25,7 @@ export function SpotActions({spot, onDeleted}: SpotActionsProps): ReactElement {
   const {database} = useAccount();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
+  const confirmAndDelete = useRecordDeletion();
   const {runSave} = useSaveAction();
   const count =
     useCustomSpots()?.find(({id}) => id === spot.id)?.sessionCount ?? 0;
@@ -47,27 +48,18 @@ export function SpotActions({spot, onDeleted}: SpotActionsProps): ReactElement {
     }
   }
 
-  async function requestDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function requestDeletion(): Promise<void> {
+    return confirmAndDelete({
       title: t('customSpots.deleteTitle', {name: spot.name}),
       message: t('customSpots.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      sessionCount: count,
+      async deleteRecord() {
+        await deleteSpot(database, spot.id);
+        showToast(t('customSpots.deletedToast'));
+        onDeleted();
+      },
+      onInUse: explainBlockedDeletion,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await deleteSpot(database, spot.id);
-      showToast(t('customSpots.deletedToast'));
-      onDeleted();
-    } catch (error) {
-      if (!(error instanceof InUseError)) {
-        throw error;
-      }
-      // Another device's session arrived while the confirmation was open.
-      await explainBlockedDeletion(error.sessionCount);
-    }
   }
 
   return (
@@ -84,11 +76,7 @@ export function SpotActions({spot, onDeleted}: SpotActionsProps): ReactElement {
         title={t('customSpots.delete')}
         color="danger"
         hasChevron={false}
-        onPress={() =>
-          runSave(() =>
-            count > 0 ? explainBlockedDeletion(count) : requestDeletion(),
-          )
-        }
+        onPress={() => runSave(requestDeletion)}
       />
     </RowGroup>
   );

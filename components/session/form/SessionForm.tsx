@@ -1,6 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
-import History from 'lucide-react-native/icons/history';
 import {useRef, useState, type ComponentRef, type ReactElement} from 'react';
 import {
   FormProvider,
@@ -9,8 +7,8 @@ import {
   type FieldErrors,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {useReducedMotion} from 'react-native-reanimated';
 import {z} from 'zod';
 
 import {
@@ -24,32 +22,23 @@ import type {
   SessionFormValues,
 } from '../../../models/sessionDraft';
 import {createSessionSchema} from '../../../models/validation';
-import {submitSessionDraft} from '../../../services/database/sessionDrafts';
-import {spacing} from '../../../stylesheets/tokens';
 import {BoardPickerRow} from '../../boards/BoardPickerRow';
-import {useAccount} from '../../generic/AccountContext';
 import {Button} from '../../generic/Button';
-import {DateTimeRow} from '../../generic/DateTimeRow';
-import {useDeviceServices} from '../../generic/DeviceServicesContext';
-import {IconText} from '../../generic/IconText';
-import {InlineError} from '../../generic/InlineError';
 import {RowGroup} from '../../generic/RowGroup';
 import {Screen} from '../../generic/Screen';
 import {ScrollContent} from '../../generic/ScrollContent';
 import {StackHeader} from '../../generic/StackHeader';
-import {TextButton} from '../../generic/TextButton';
-import {showToast} from '../../generic/ToastHost';
-import {useDiscardGuard} from '../../generic/useDiscardGuard';
 import {useSaveAction} from '../../generic/useSaveAction';
 import {MediaField} from '../../media/MediaField';
-import type {ScreenProps} from '../../routes';
 import {ConditionsPanel} from '../conditions/ConditionsPanel';
 import {DurationRow} from './DurationRow';
 import {NotesField} from './NotesField';
 import {RatingSection} from './RatingSection';
+import {RestoredDraftRow} from './RestoredDraftRow';
 import {SpotSection} from './SpotSection';
+import {StartRow} from './StartRow';
 import {useConditionsPreview} from './useConditionsPreview';
-import {useDraftStorage} from './useDraftStorage';
+import {useDraftLifecycle} from './useDraftLifecycle';
 import {USER_CHANGE, useSpotAndStart} from './useSpotAndStart';
 import {WaveHeightSection} from './WaveHeightSection';
 
@@ -77,11 +66,9 @@ export function SessionForm({
   onRestart,
 }: SessionFormProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation<ScreenProps<'LogSession'>['navigation']>();
-  const {database} = useAccount();
-  const {haptics} = useDeviceServices();
   const {isSaving, runSave} = useSaveAction();
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const animated = !useReducedMotion();
   const [isImportingMedia, setIsImportingMedia] = useState(false);
 
   const form = useForm<SessionFormValues, unknown, SessionValues>({
@@ -97,9 +84,10 @@ export function SessionForm({
   const draft = {...initialDraft, values};
   const isNew = draft.openedSession === null;
 
-  const closeDraft = useDraftStorage(target, draft, isDirty || isRestored);
-  const allowExit = useDiscardGuard(isDirty || isRestored, () =>
-    runSave(closeDraft),
+  const {submitDraft, closeDraft} = useDraftLifecycle(
+    target,
+    draft,
+    isDirty || isRestored,
   );
   const {
     spot,
@@ -122,24 +110,8 @@ export function SessionForm({
     }
   }
 
-  async function saveSession(validValues: SessionValues): Promise<void> {
-    const sessionId = await submitSessionDraft(database, {
-      target,
-      draft,
-      values: validValues,
-      capturedConditions,
-    });
-    await closeDraft();
-    haptics.playSuccess();
-    allowExit();
-    if (isNew) {
-      navigation.replace('SessionDetail', {sessionId});
-      return;
-    }
-    if (sessionId !== draft.sessionId) {
-      showToast(t('session.deletedElsewhere'));
-    }
-    navigation.popTo('SessionDetail', {sessionId});
+  function saveSession(validValues: SessionValues): Promise<void> {
+    return submitDraft(validValues, capturedConditions);
   }
 
   function revealErrors({
@@ -148,16 +120,11 @@ export function SessionForm({
     waveHeightFt,
   }: FieldErrors<SessionFormValues>): void {
     if (spotId ?? stars ?? waveHeightFt) {
-      scrollRef.current?.scrollTo({y: 0});
+      scrollRef.current?.scrollTo({y: 0, animated});
     } else {
-      scrollRef.current?.scrollToEnd();
+      scrollRef.current?.scrollToEnd({animated});
     }
   }
-
-  const startMessage =
-    errors.startAt?.message === 'in_future'
-      ? t('session.errors.startInFuture')
-      : t('session.errors.startTooEarly');
 
   return (
     <Screen>
@@ -178,13 +145,9 @@ export function SessionForm({
             />
           }>
           {isRestored && (
-            <View style={styles.restoredRow}>
-              <IconText icon={History} text={t('session.draftRestored')} />
-              <TextButton
-                label={t('session.startOver')}
-                onPress={() => runSave(() => closeDraft().then(onRestart))}
-              />
-            </View>
+            <RestoredDraftRow
+              onRestart={() => runSave(() => closeDraft().then(onRestart))}
+            />
           )}
           <SpotSection
             spot={spot}
@@ -203,18 +166,11 @@ export function SessionForm({
             onChange={changeConditions}
           />
           <RowGroup>
-            <View>
-              <DateTimeRow
-                label={t('session.start')}
-                value={startTime}
-                onChange={changeStart}
-              />
-              {errors.startAt && (
-                <View style={styles.startError}>
-                  <InlineError message={startMessage} />
-                </View>
-              )}
-            </View>
+            <StartRow
+              startTime={startTime}
+              errorCode={errors.startAt?.message}
+              onChange={changeStart}
+            />
             <DurationRow
               durationMin={values.durationMin}
               hasError={errors.durationMin !== undefined}
@@ -239,14 +195,3 @@ export function SessionForm({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  restoredRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-    marginVertical: -spacing.sm,
-  },
-  startError: {paddingBottom: spacing.md},
-});
