@@ -1,4 +1,17 @@
-import {getStartForDuration, moveClockReading} from './sessionDraft';
+import {
+  getSessionDraftKey,
+  getStartForDuration,
+  moveClockReading,
+  parseSessionDraftKey,
+} from './sessionDraft';
+
+it.each([
+  {},
+  {date: '2026-03-07'},
+  {sessionId: '0b9d2c1e-6f0a-4f55-9d53-3c1f8a7e2b10'},
+])('finds the target %j again from its draft key', target => {
+  expect(parseSessionDraftKey(getSessionDraftKey(target))).toEqual(target);
+});
 
 it('moves the start back by the duration', () => {
   expect(getStartForDuration('2026-03-08T17:00:00.000Z', 90)).toBe(

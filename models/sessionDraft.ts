@@ -56,9 +56,21 @@ export interface DraftTarget {
   date?: string;
 }
 
+const DRAFT_KEY_PREFIX = 'session:';
+
 /** One draft is kept per edited session, per calendar day and for "now". */
 export function getSessionDraftKey(target: DraftTarget): string {
-  return `session:${target.sessionId ?? target.date ?? 'new'}`;
+  return `${DRAFT_KEY_PREFIX}${target.sessionId ?? target.date ?? 'new'}`;
+}
+
+export function parseSessionDraftKey(key: string): DraftTarget {
+  const name = key.slice(DRAFT_KEY_PREFIX.length);
+  if (name === 'new') {
+    return {};
+  }
+  return z.iso.date().safeParse(name).success
+    ? {date: name}
+    : {sessionId: name};
 }
 
 export function getFormValues(session: SurfSession): SessionFormValues {

@@ -3,7 +3,8 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getStoredSessionDraft} from '../../services/database/sessionDrafts';
+import {parseSessionDraftKey} from '../../models/sessionDraft';
+import {listDraftKeys} from '../../services/database/drafts';
 import {Notice} from '../generic/Notice';
 import {TextButton} from '../generic/TextButton';
 import {useDatabaseQuery} from '../generic/useDatabaseQuery';
@@ -12,17 +13,18 @@ import {useDatabaseQuery} from '../generic/useDatabaseQuery';
 export function DraftNotice(): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const hasDraft = useDatabaseQuery({
-    key: ['hasSessionDraft'],
+  const draftKey = useDatabaseQuery({
+    key: ['draftKeys'],
     entities: ['draft'],
-    read: async database =>
-      (await getStoredSessionDraft(database, {})) !== null,
-  });
-  return hasDraft ? (
+    read: listDraftKeys,
+  })?.at(0);
+  return draftKey ? (
     <Notice icon={PencilLine} title={t('journal.draftTitle')}>
       <TextButton
         label={t('journal.draftAction')}
-        onPress={() => navigation.navigate('LogSession')}
+        onPress={() =>
+          navigation.navigate('LogSession', parseSessionDraftKey(draftKey))
+        }
       />
     </Notice>
   ) : null;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {countUnsentChanges} from '../../services/sync/status';
+import {countUnsavedWork} from '../../services/sync/status';
 import {useAccount, useAccountController} from '../generic/AccountContext';
 import {useConfirmation} from '../generic/ConfirmationProvider';
 import {useSaveAction} from '../generic/useSaveAction';
@@ -15,7 +15,7 @@ export function useSignOut(): () => Promise<void> {
   const {runSave} = useSaveAction();
 
   async function signOut(): Promise<void> {
-    const {unsentCount: count} = await countUnsentChanges(database);
+    const count = await countUnsavedWork(database);
     const isConfirmed = await requestConfirmation(
       count > 0
         ? {

@@ -8,6 +8,7 @@ import {waitUntil} from '../../test/support/realServer';
 import {setUpTestApps} from '../../test/support/testApp';
 import type {TestApp} from '../../test/support/testApp';
 import {MigrationError} from '../database/errors';
+import {listDraftKeys, saveDraft} from '../database/drafts';
 import {hasSessions} from '../database/sessionList';
 import {loadCredentials, saveCredentials} from './storage';
 
@@ -224,6 +225,16 @@ describe('signOut', () => {
     await app.controller.signOut();
 
     expect(listDatabaseFiles()).toHaveLength(1);
+  });
+
+  it("keeps a draft for the account's next sign-in", async () => {
+    await saveDraft(app.getAccount().database, 'session:new', {});
+    await app.controller.signOut();
+    await signIn();
+
+    expect(await listDraftKeys(app.getAccount().database)).toEqual([
+      'session:new',
+    ]);
   });
 
   it("keeps unsent changes for the account's next sign-in", async () => {

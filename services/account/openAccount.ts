@@ -10,7 +10,7 @@ import {openDatabase} from '../database/database';
 import {updateSyncState} from '../database/syncState';
 import type {DeviceCapabilities} from '../device/types';
 import {createMediaService} from '../media/mediaService';
-import {countUnsentChanges} from '../sync/status';
+import {countUnsavedWork} from '../sync/status';
 import {createSyncEngine} from '../sync/syncEngine';
 import {
   enqueuePreferences,
@@ -142,7 +142,7 @@ export async function openAccount(
       await media.dispose();
       const shouldErase =
         retention === 'keepIfUnsent'
-          ? (await countUnsentChanges(database)).unsentCount === 0
+          ? (await countUnsavedWork(database)) === 0
           : retention === 'erase';
       await database.close();
       if (shouldErase) {

@@ -17,6 +17,11 @@ export async function getDraft<T>(
   return row ? (schema.safeParse(row.value).data ?? null) : null;
 }
 
+export async function listDraftKeys(database: Queryable): Promise<string[]> {
+  const rows = await database.orm.select({key: drafts.key}).from(drafts);
+  return rows.map(row => row.key);
+}
+
 /** `value` must be serializable as JSON. */
 export function saveDraft(
   database: Queryable,

@@ -80,6 +80,19 @@ it('deletes the stored draft when it is submitted', async () => {
   expect(await getStoredSessionDraft(database, {})).toBeNull();
 });
 
+it('deletes the draft of a session that is deleted', async () => {
+  const target = {sessionId: await createSession(database, OLD_SESSION)};
+  await saveDraft(
+    database,
+    getSessionDraftKey(target),
+    await openDraft(target),
+  );
+
+  await deleteSession(database, target.sessionId);
+
+  expect(await getStoredSessionDraft(database, target)).toBeNull();
+});
+
 it('keeps a field that changed while a restored draft was stored', async () => {
   const target = {sessionId: await createSession(database, OLD_SESSION)};
   const draft = await openDraft(target);

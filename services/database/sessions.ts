@@ -3,10 +3,12 @@ import {getChangedValues, writeRegisters} from '../../models/merge';
 import {writeNotes} from '../../models/notes';
 import {SESSION_REGISTERS} from '../../models/session';
 import type {SurfSession} from '../../models/session';
+import {getSessionDraftKey} from '../../models/sessionDraft';
 import {createSessionBuilder, editSession} from '../../models/sessionEdit';
 import type {NewSession, SessionEdit} from '../../models/sessionEdit';
 import {sessionValuesSchema} from '../../models/validation';
 import type {Queryable, Transaction} from './database';
+import {deleteDraft} from './drafts';
 import {RecordNotFoundError} from './errors';
 import {enqueueWrites} from './outbox';
 import type {WritePriority} from './outbox';
@@ -159,7 +161,10 @@ export function deleteSessions(
 }
 
 export function deleteSession(database: Queryable, id: string): Promise<void> {
-  return deleteSessions(database, [id], 'interactive');
+  return database.write(async transaction => {
+    await deleteSessions(transaction, [id], 'interactive');
+    await deleteDraft(transaction, getSessionDraftKey({sessionId: id}));
+  });
 }
 
 /** Queues a conditions lookup whatever the session's age: Refresh and Retry. */

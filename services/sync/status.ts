@@ -2,6 +2,7 @@ import {eq, inArray} from 'drizzle-orm';
 import {ApiError} from '../api/errors';
 import type {ApiErrorCode} from '../api/errors';
 import type {Queryable} from '../database/database';
+import {listDraftKeys} from '../database/drafts';
 import {countEntriesByState} from '../database/outbox';
 import {media} from '../database/schema';
 import {getSyncState} from '../database/syncState';
@@ -49,6 +50,12 @@ export async function countUnsentChanges(
     rejectedCount: entries.rejected,
     failedUploadCount,
   };
+}
+
+/** Counts what erasing this device's copy would lose: unsent changes and drafts. */
+export async function countUnsavedWork(database: Queryable): Promise<number> {
+  const {unsentCount} = await countUnsentChanges(database);
+  return unsentCount + (await listDraftKeys(database)).length;
 }
 
 function getErrorCode(error: Error | null): SyncStatus['errorCode'] {

@@ -40,7 +40,7 @@ export const sync = {
   offlineTitle_one: '{{count, number}} Änderung wartet auf Verbindung',
   offlineTitle_other: '{{count, number}} Änderungen warten auf Verbindung',
   offlineMessage:
-    'Du bist offline. Trag ruhig weiter ein: Das Backup läuft von selbst weiter, sobald du online bist.',
+    'Keine Verbindung zu Glassoff. Trag ruhig weiter ein: Das Backup läuft von selbst weiter, sobald sie wieder da ist.',
   retryingMessage: 'Unser Server antwortet nicht. Wir versuchen es weiter.',
   storageFailedMessage:
     'Dein Logbuch ließ sich nicht aktualisieren. Prüfe, ob dein Handy noch Platz hat.',

@@ -39,7 +39,7 @@ export const sync = {
   offlineTitle_one: '{{count, number}} change is waiting for a connection',
   offlineTitle_other: '{{count, number}} changes are waiting for a connection',
   offlineMessage:
-    'You’re offline. Keep logging: backup continues by itself when you reconnect.',
+    'No connection to Glassoff. Keep logging: backup continues by itself once it’s back.',
   retryingMessage: 'Our server isn’t answering. We’ll keep trying.',
   storageFailedMessage:
     'Your journal couldn’t be updated. Check that your phone has free space.',

@@ -41,7 +41,7 @@ export const sync = {
   offlineTitle_many: '{{count, number}} de cambios esperan conexión',
   offlineTitle_other: '{{count, number}} cambios esperan conexión',
   offlineMessage:
-    'No tienes conexión. Sigue anotando: la copia continúa sola cuando vuelva.',
+    'Sin conexión con Glassoff. Sigue anotando: la copia continúa sola cuando vuelva.',
   retryingMessage: 'Nuestro servidor no responde. Seguiremos intentándolo.',
   storageFailedMessage:
     'No se pudo actualizar tu diario. Comprueba que tu teléfono tiene espacio libre.',

@@ -42,7 +42,7 @@ export const sync = {
     '{{count, number}} de modifications en attente de connexion',
   offlineTitle_other: '{{count, number}} modifications en attente de connexion',
   offlineMessage:
-    'Tu es hors ligne. Continue ton journal : la sauvegarde reprendra toute seule au retour de la connexion.',
+    'Pas de connexion à Glassoff. Continue ton journal : la sauvegarde reprendra toute seule au retour de la connexion.',
   retryingMessage: 'Notre serveur ne répond pas. On continue d’essayer.',
   storageFailedMessage:
     'Impossible de mettre ton journal à jour. Vérifie qu’il reste de la place sur ton téléphone.',

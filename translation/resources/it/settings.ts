@@ -42,7 +42,7 @@ export const sync = {
   offlineTitle_many: '{{count, number}} di modifiche in attesa di connessione',
   offlineTitle_other: '{{count, number}} modifiche in attesa di connessione',
   offlineMessage:
-    'Sei offline. Continua pure: il backup riprende da solo quando torna la connessione.',
+    'Nessuna connessione a Glassoff. Continua pure: il backup riprende da solo quando torna la connessione.',
   retryingMessage: 'Il nostro server non risponde. Continuiamo a provare.',
   storageFailedMessage:
     'Impossibile aggiornare il diario. Controlla che ci sia spazio sul telefono.',

@@ -41,7 +41,7 @@ export const sync = {
   offlineTitle_many: '{{count, number}} de alterações aguardando conexão',
   offlineTitle_other: '{{count, number}} alterações aguardando conexão',
   offlineMessage:
-    'Você está offline. Continue registrando: o backup segue sozinho quando a conexão voltar.',
+    'Sem conexão com o Glassoff. Continue registrando: o backup segue sozinho quando a conexão voltar.',
   retryingMessage: 'Nosso servidor não responde. Vamos continuar tentando.',
   storageFailedMessage:
     'Não deu para atualizar seu diário. Veja se o telefone tem espaço livre.',
