@@ -1,19 +1,23 @@
 import type {Page} from '@playwright/test';
 
 import {authenticateAccount} from '../support/testAccount';
+import {submitCredentials} from './accountSteps';
+import {
+  expectRecordCount,
+  listRecords,
+  postRecord,
+  postSession,
+} from './apiSteps';
+import {expect, test, type Device, type TestAccount} from './harness';
 import {
   confirmPrompt,
   expectText,
+  getButton,
   getField,
-  listRecords,
   openSettingsRow,
   openTab,
-  postRecord,
-  postSession,
-  submitCredentials,
-} from './accountSteps';
-import {expect, test, type Device, type TestAccount} from './harness';
-import {fillMinimalSession, getButton, saveSession} from './sessionSteps';
+} from './pageSteps';
+import {fillMinimalSession, saveSession} from './sessionSteps';
 
 async function logOfflineSessions(
   device: Device,
@@ -30,15 +34,6 @@ async function logOfflineSessions(
 /** Changing the password from elsewhere revokes the phone's token. */
 async function revokeDeviceToken(account: TestAccount): Promise<void> {
   await account.api.put('/account/password', {password: account.password});
-}
-
-async function expectServerSessionCount(
-  account: TestAccount,
-  sessionCount: number,
-): Promise<void> {
-  await expect
-    .poll(() => listRecords(account, '/sessions'))
-    .toHaveLength(sessionCount);
 }
 
 async function submitAccountDeletion(page: Page): Promise<void> {
@@ -100,7 +95,7 @@ test('sign out warns of unsent changes, and sends them at the next sign-in', asy
   await device.setOnline(true);
   await submitCredentials(page, surfer);
 
-  await expectServerSessionCount(surfer, 2);
+  await expectRecordCount(surfer, '/sessions', 2);
 });
 
 test('three unsent sessions sync after a 401 and a new sign-in', async ({
@@ -115,7 +110,7 @@ test('three unsent sessions sync after a 401 and a new sign-in', async ({
   await getButton(page, 'Sign in again').click();
   await submitCredentials(page, surfer);
 
-  await expectServerSessionCount(surfer, 3);
+  await expectRecordCount(surfer, '/sessions', 3);
   await openTab(page, 'Settings');
   await expectText(page, 'Everything is backed up');
 });

@@ -1,7 +1,7 @@
 import {writeFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 
-import {getSessionCards, openTab, postSession} from './browseSteps';
+import {postSession} from './apiSteps';
 import {expect} from './harness';
 import {
   attachFiles,
@@ -13,9 +13,10 @@ import {
   readDeviceFile,
   test,
 } from './mediaSteps';
+import {getButton, openTab} from './pageSteps';
 import {
   fillMinimalSession,
-  getButton,
+  getSessionCards,
   openLogSession,
   saveSession,
 } from './sessionSteps';

@@ -1,22 +1,16 @@
 import type {Page} from '@playwright/test';
 
+import {listRecords, postRecord, postSession} from './apiSteps';
+import {expect, test} from './harness';
 import {
   confirmPrompt,
   expectText,
+  getButton,
   getField,
-  listRecords,
   openSettingsRow,
   openTab,
-  postRecord,
-  postSession,
-} from './accountSteps';
-import {expect, test} from './harness';
-import {
-  fillMinimalSession,
-  getButton,
-  openLogSession,
-  saveSession,
-} from './sessionSteps';
+} from './pageSteps';
+import {fillMinimalSession, openLogSession, saveSession} from './sessionSteps';
 
 const TWIN_FISH = {name: 'Twin fish', type: 'fish', lengthIn: 72};
 
@@ -38,7 +32,7 @@ test.describe('a board that one session uses', () => {
     await device.launchAppAs(account);
   });
 
-  test('acceptance check 10: is retired instead of deleted, and stays on the session', async ({
+  test('is retired instead of deleted, and stays on the session (acceptance check 10)', async ({
     page,
   }) => {
     await openBoardEditor(page);

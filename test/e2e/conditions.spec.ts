@@ -1,14 +1,13 @@
 import type {Page} from '@playwright/test';
 
+import {STEAMER_LANE} from './apiSteps';
 import {expect, importSampleForecast, isolatedTest, test} from './harness';
+import {getButton, getVisibleText} from './pageSteps';
 import {
   chooseStart,
   fillMinimalSession,
-  getButton,
   getConditionsPanel,
-  getVisibleText,
   saveSession,
-  STEAMER_LANE,
 } from './sessionSteps';
 
 const ACCEPTANCE_TIMEOUT = {timeout: 10_000};
@@ -34,7 +33,7 @@ async function typeCondition(
   await getButton(page, 'Done').click();
 }
 
-test('acceptance 2: a minimal session gets its tide', async ({
+test('a minimal session gets its tide (acceptance check 2)', async ({
   page,
   surfer: _surfer,
 }) => {
@@ -47,7 +46,7 @@ test('acceptance 2: a minimal session gets its tide', async ({
   await expect(getButton(page, TIDE_VALUE)).toBeVisible();
 });
 
-test('acceptance 3: an offline session fills in after reconnecting', async ({
+test('an offline session fills in after reconnecting (acceptance check 3)', async ({
   page,
   device,
   surfer: _surfer,
@@ -64,7 +63,7 @@ test('acceptance 3: an offline session fills in after reconnecting', async ({
   await expect(getButton(page, TIDE_VALUE)).toBeVisible();
 });
 
-test('acceptance 5: an old session is not looked up and can be filled in by hand', async ({
+test('an old session is not looked up and can be filled in by hand (acceptance check 5)', async ({
   page,
   surfer: _surfer,
 }) => {

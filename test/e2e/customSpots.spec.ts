@@ -1,16 +1,15 @@
 import type {Page} from '@playwright/test';
 
+import {listRecords, postRecord, postSession} from './apiSteps';
+import {expect, test} from './harness';
 import {
   confirmPrompt,
   expectText,
+  getButton,
   getField,
-  listRecords,
   openSettingsRow,
-  postRecord,
-  postSession,
-} from './accountSteps';
-import {expect, test} from './harness';
-import {getButton, openLogSession} from './sessionSteps';
+} from './pageSteps';
+import {openLogSession} from './sessionSteps';
 
 const POSITION = {lat: 36.9832, lon: -122.1561};
 const THE_COVE = {

@@ -1,13 +1,8 @@
-import {
-  deleteOpenSession,
-  getSessionCards,
-  openTab,
-  postSession,
-  setDeviceTime,
-} from './browseSteps';
+import {postSession} from './apiSteps';
 import {expect} from './harness';
 import {getGalleryTiles, postMedia, test} from './mediaSteps';
-import {getButton} from './sessionSteps';
+import {getButton, openTab, setDeviceTime} from './pageSteps';
+import {deleteOpenSession, getSessionCards} from './sessionSteps';
 
 test('removes a session with two photos from all four tabs (acceptance check 12)', async ({
   account,

@@ -1,12 +1,7 @@
 import {readFileSync} from 'node:fs';
 import type {Locator, Page} from '@playwright/test';
 
-import {
-  getSessionCards,
-  openTab,
-  postSession,
-  ULUWATU_DAWN,
-} from './browseSteps';
+import {postSession, ULUWATU_DAWN} from './apiSteps';
 import {expect} from './harness';
 import {
   downloadServerFile,
@@ -15,7 +10,8 @@ import {
   postMedia,
   test,
 } from './mediaSteps';
-import {getButton, getVisibleText} from './sessionSteps';
+import {expectText, getButton, openTab} from './pageSteps';
+import {getSessionCards} from './sessionSteps';
 
 const MARCH_SESSION = {startAt: '2026-03-07T15:00:00Z'};
 const CENTER = {x: 195, y: 400};
@@ -103,7 +99,7 @@ test.describe('with two photos and a video', () => {
     await getSessionCards(page).click();
     await expect(getButton(page, 'Photo 1 of 3')).toBeInViewport();
     await swipeLeft(page, 200);
-    await expect(getVisibleText(page, '2 / 3')).toBeVisible();
+    await expectText(page, '2 / 3');
     await getButton(page, 'Photo 2 of 3').click();
     await expect(page.getByRole('img', {name: 'Photo 2 of 3'})).toBeInViewport({
       ratio: 0.99,
@@ -115,7 +111,7 @@ test.describe('with two photos and a video', () => {
   }) => {
     await openViewer(page, 1);
     await swipeLeft(page);
-    await expect(getVisibleText(page, '3 / 3')).toBeVisible();
+    await expectText(page, '3 / 3');
     const video = page.locator('video');
     await expect
       .poll(() =>
@@ -172,7 +168,7 @@ test.describe('with two photos and a video', () => {
     await expect(page.getByRole('img', {name: 'Photo 1 of 2'})).toBeInViewport({
       ratio: 0.99,
     });
-    await expect(getVisibleText(page, '1 / 2')).toBeVisible();
+    await expectText(page, '1 / 2');
   });
 
   test('deleting in the viewer moves on to the next item', async ({

@@ -1,12 +1,12 @@
-import {
-  getSessionCards,
-  getTotals,
-  postBoard,
-  postSession,
-  setDeviceTime,
-} from './browseSteps';
+import {postBoard, postSession} from './apiSteps';
 import {expect, test} from './harness';
-import {getButton, getVisibleText} from './sessionSteps';
+import {
+  expectText,
+  getButton,
+  getVisibleText,
+  setDeviceTime,
+} from './pageSteps';
+import {getSessionCards, getTotals} from './sessionSteps';
 
 test.beforeEach(async ({account, device, page}) => {
   const boardId = await postBoard(account, 'Twin fin');
@@ -51,7 +51,7 @@ test("opens an earlier year's session from On this day", async ({page}) => {
   await expect(page.getByTestId('on-this-day')).toContainText('2 years ago');
   await page.getByTestId('on-this-day').click();
 
-  await expect(getVisibleText(page, 'First green wave')).toBeVisible();
+  await expectText(page, 'First green wave');
 });
 
 test.describe('Insights', () => {

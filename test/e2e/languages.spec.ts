@@ -1,5 +1,6 @@
+import {STEAMER_LANE} from './apiSteps';
 import {expect, test} from './harness';
-import {getVisibleText, STEAMER_LANE} from './sessionSteps';
+import {expectText} from './pageSteps';
 
 test.use({locale: 'de-DE'});
 
@@ -20,6 +21,6 @@ test('shows German text and a decimal comma on a German phone', async ({
   await device.launchAppAs(account);
 
   await expect(page.getByRole('tab', {name: 'Logbuch'})).toBeVisible();
-  await expect(getVisibleText(page, 'März 2024')).toBeVisible();
+  await expectText(page, 'März 2024');
   await expect(page.getByTestId('session-card')).toContainText('4,5 ft');
 });

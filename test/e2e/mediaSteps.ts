@@ -6,7 +6,7 @@ import type {Locator, Page} from '@playwright/test';
 import {runPython} from '../../dev/stack/backend';
 import {expect, test as baseTest, type TestAccount} from './harness';
 import type {Stack} from './harness/globalSetup';
-import {getButton} from './sessionSteps';
+import {getButton} from './pageSteps';
 
 /** Written by server/tests/support/media_files.py. Each picture is red on the left and blue on the right. */
 type SampleName =

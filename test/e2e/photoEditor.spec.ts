@@ -1,7 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 
 import type {MediaRecord} from '../../models/media';
-import {openTab, postSession} from './browseSteps';
+import {postSession} from './apiSteps';
 import {expect, type TestAccount} from './harness';
 import {
   decodeImage,
@@ -18,7 +18,8 @@ import {
   readDeviceFile,
   test,
 } from './mediaSteps';
-import {fillMinimalSession, getButton, saveSession} from './sessionSteps';
+import {getButton, openTab} from './pageSteps';
+import {fillMinimalSession, saveSession} from './sessionSteps';
 
 const SUN_STICKER = 'Sticker: Glassoff sun';
 

@@ -1,14 +1,9 @@
 import type {Page} from '@playwright/test';
 
-import {
-  getSessionCards,
-  getTotals,
-  postBoard,
-  postSession,
-  postSpot,
-} from './browseSteps';
+import {postBoard, postSession, postSpot} from './apiSteps';
 import {expect, test} from './harness';
-import {getButton} from './sessionSteps';
+import {getButton} from './pageSteps';
+import {getSessionCards, getTotals} from './sessionSteps';
 
 async function typeQuery(page: Page, query: string): Promise<void> {
   await page.getByRole('textbox', {name: 'Notes, spots or boards'}).fill(query);

@@ -1,21 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 
 import {expect} from './harness';
-
-export const STEAMER_LANE = {
-  id: 'us-steamer-lane',
-  lat: 36.9515,
-  lon: -122.0245,
-};
-
-/** Screens below the top one stay mounted, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, {exact: true}).filter({visible: true});
-}
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', {name, exact: true});
-}
+import {getButton} from './pageSteps';
 
 export async function openLogSession(page: Page): Promise<void> {
   await getButton(page, /^Log( a session)?$/).click();
@@ -59,10 +45,25 @@ export async function saveSession(page: Page): Promise<void> {
   await expect(getButton(page, 'Edit')).toBeVisible();
 }
 
+export async function deleteOpenSession(page: Page): Promise<void> {
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete session').click();
+  await expect(page.getByText('Session deleted')).toBeVisible();
+}
+
 export function getConditionsPanel(
   page: Page,
   status: string | RegExp,
 ): Locator {
   const testId = typeof status === 'string' ? `conditions-${status}` : status;
   return page.getByTestId(testId).filter({visible: true});
+}
+
+/** Inactive tabs stay mounted, but are hidden from the accessibility tree. */
+export function getSessionCards(page: Page): Locator {
+  return page.getByRole('button').and(page.getByTestId('session-card'));
+}
+
+export function getTotals(page: Page): Locator {
+  return page.getByTestId('totals').filter({visible: true});
 }

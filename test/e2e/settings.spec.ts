@@ -1,13 +1,14 @@
 import type {Page} from '@playwright/test';
 
+import {postSession} from './apiSteps';
+import {expect, test} from './harness';
 import {
   expectText,
+  getButton,
+  getVisibleText,
   openSettingsRow,
   openTab,
-  postSession,
-} from './accountSteps';
-import {expect, test} from './harness';
-import {getButton, getVisibleText} from './sessionSteps';
+} from './pageSteps';
 
 const BLACK = 'rgb(0, 0, 0)';
 
@@ -27,7 +28,7 @@ async function choosePreference(page: Page, name: string): Promise<void> {
   await page.getByRole('radio', {name, exact: true}).click();
 }
 
-test('acceptance check 11: the black theme applies at once and after a restart', async ({
+test('the black theme applies at once and after a restart (acceptance check 11)', async ({
   page,
   device,
   surfer,

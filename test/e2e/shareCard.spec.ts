@@ -1,12 +1,6 @@
-import {readFileSync} from 'node:fs';
 import type {Locator, Page} from '@playwright/test';
 
-import {
-  getSessionCards,
-  postSession,
-  postSpot,
-  ULUWATU_DAWN,
-} from './browseSteps';
+import {postSession, postSpot, ULUWATU_DAWN} from './apiSteps';
 import {expect} from './harness';
 import {
   decodeImage,
@@ -16,7 +10,8 @@ import {
   type DecodedImage,
 } from './imageSteps';
 import {postMedia, test} from './mediaSteps';
-import {getButton} from './sessionSteps';
+import {exportFile, getButton} from './pageSteps';
+import {getSessionCards} from './sessionSteps';
 
 /** The preview's rounded corners and the antialiasing of its smaller text. */
 const MAX_PREVIEW_DIFFERENCE = 0.01;
@@ -41,12 +36,6 @@ async function openShareCard(page: Page): Promise<void> {
   await getSessionCards(page).click();
   await getButton(page, 'Share').click();
   await expect(getPreview(page)).toBeVisible();
-}
-
-async function exportCard(page: Page, buttonName: string): Promise<Buffer> {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return readFileSync(await (await download).path());
 }
 
 for (const deviceScaleFactor of [2, 2.75, 3]) {
@@ -78,7 +67,7 @@ for (const deviceScaleFactor of [2, 2.75, 3]) {
       await expect(getButton(page, 'Share')).toBeDisabled();
 
       allowDownload();
-      const file = await exportCard(page, 'Share');
+      const file = (await exportFile(page, 'Share')).content;
 
       const card = await decodeImage(page, file);
       const preview = await capturePreview(page);
@@ -130,13 +119,13 @@ test('a custom spot is secret in the saved square until the switch is turned off
 
   const secretCard = await decodeImage(
     page,
-    await exportCard(page, 'Save image'),
+    (await exportFile(page, 'Save image')).content,
   );
   await page.getByRole('switch', {name: 'Keep the spot secret'}).click();
   await expect(getPreview(page)).toContainText(name);
   const namedCard = await decodeImage(
     page,
-    await exportCard(page, 'Save image'),
+    (await exportFile(page, 'Save image')).content,
   );
 
   expect([secretCard.width, secretCard.height]).toEqual([1080, 1080]);

@@ -1,13 +1,13 @@
 import {authenticateAccount} from '../support/testAccount';
+import {requestCode, submitCredentials} from './accountSteps';
+import {createCredentials, expect, test, waitForMail} from './harness';
 import {
   expectText,
+  getButton,
   getField,
+  getVisibleText,
   openSettingsRow,
-  requestCode,
-  submitCredentials,
-} from './accountSteps';
-import {createCredentials, expect, test, waitForMail} from './harness';
-import {getButton, getVisibleText} from './sessionSteps';
+} from './pageSteps';
 
 const WRONG_PASSWORD = 'not the password';
 const NEW_PASSWORD = 'offshore at dawn';

@@ -3,24 +3,24 @@ import type {Page} from '@playwright/test';
 import {createLogbookCsv} from '../support/logbook';
 import {createCapture} from '../support/journal';
 import {authenticateAccount} from '../support/testAccount';
-import {confirmPrompt, listRecords} from './accountSteps';
 import {
-  getSessionCards,
-  getTotals,
-  openTab,
+  expectRecordCount,
+  listRecords,
   postBoard,
   postSession,
   postSpot,
-  setDeviceTime,
-} from './browseSteps';
+} from './apiSteps';
 import {expect, test, type TestAccount} from './harness';
-import {getButton, getVisibleText} from './sessionSteps';
 import {
-  chooseCsv,
-  openTransfer,
-  shareExport,
-  startImport,
-} from './transferSteps';
+  confirmPrompt,
+  expectText,
+  exportFile,
+  getButton,
+  openTab,
+  setDeviceTime,
+} from './pageSteps';
+import {getSessionCards, getTotals} from './sessionSteps';
+import {chooseCsv, openTransfer, startImport} from './transferSteps';
 
 const LONG_TIMEOUT_MS = 300_000;
 
@@ -93,11 +93,11 @@ test('asks what a file leaves open, lists a rejected row, and undoes later', asy
   await expect(getButton(page, /^The same reef/)).toContainText('My reef');
   await getButton(page, 'Preview').click();
 
-  await expect(getVisibleText(page, 'Line 6')).toBeVisible();
+  await expectText(page, 'Line 6');
   await expect(page.getByText('we can’t read “ayer”')).toBeVisible();
   expect(await listRecords(surfer, '/spots')).toEqual([]);
   await confirmImport(page, '4 sessions');
-  await expect.poll(() => listRecords(surfer, '/sessions')).toHaveLength(4);
+  await expectRecordCount(surfer, '/sessions', 4);
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Undo').click();
@@ -134,7 +134,7 @@ test('a CSV exported offline gives the same sessions in a new account', async ({
   await expect(getSessionCards(page)).toHaveCount(2);
   await device.setOnline(false);
   await openTransfer(page);
-  const {content} = await shareExport(page, /^Spreadsheet/);
+  const {content} = await exportFile(page, /^Spreadsheet/);
 
   const newAccount = await authenticateAccount(stack.apiUrl, 'signup');
   const newDevice = await addDevice();
@@ -182,7 +182,7 @@ test('the ZIP reaches the share sheet after a warning about unsent changes', asy
 
   await getButton(page, /^Everything/).click();
   await expect(page.getByText('1 change isn’t backed up yet')).toBeVisible();
-  const {name, content} = await shareExport(page, 'Export without them');
+  const {name, content} = await exportFile(page, 'Export without them');
 
   expect(name).toMatch(/^glassoff-\d{4}-\d{2}-\d{2}\.zip$/);
   expect(content.includes('Backed up')).toBe(true);

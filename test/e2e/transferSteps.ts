@@ -1,8 +1,6 @@
-import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 
-import {openSettingsRow} from './accountSteps';
-import {getButton} from './sessionSteps';
+import {getButton, openSettingsRow} from './pageSteps';
 
 export function openTransfer(page: Page): Promise<void> {
   return openSettingsRow(page, 'Import and export');
@@ -32,18 +30,4 @@ export async function startImport(
   await getButton(page, 'Import a spreadsheet').click();
   await chooseCsv(page, content);
   await getButton(page, 'Continue').click();
-}
-
-/** Presses the button and returns the file that the share sheet then receives. */
-export async function shareExport(
-  page: Page,
-  buttonName: string | RegExp,
-): Promise<{name: string; content: Buffer}> {
-  const downloadEvent = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  const download = await downloadEvent;
-  return {
-    name: download.suggestedFilename(),
-    content: await readFile(await download.path()),
-  };
 }

@@ -1,13 +1,8 @@
 import {readFileSync} from 'node:fs';
 import type {Locator, Page} from '@playwright/test';
 
-import {
-  deleteOpenSession,
-  getSessionCards,
-  openTab,
-  postSession,
-} from './browseSteps';
-import {expect, type TestAccount} from './harness';
+import {expectRecordCount, postSession} from './apiSteps';
+import {expect} from './harness';
 import {
   attachFiles,
   getGalleryTiles,
@@ -17,7 +12,13 @@ import {
   readDeviceFile,
   test,
 } from './mediaSteps';
-import {fillMinimalSession, getButton, saveSession} from './sessionSteps';
+import {getButton, openTab} from './pageSteps';
+import {
+  deleteOpenSession,
+  fillMinimalSession,
+  getSessionCards,
+  saveSession,
+} from './sessionSteps';
 
 const UPLOAD_ROUTE = '**/api/media';
 
@@ -26,13 +27,6 @@ async function logSessionWith(page: Page, filePaths: string[]): Promise<void> {
   await attachFiles(page, filePaths);
   await saveSession(page);
   await getButton(page, 'Back').click();
-}
-
-async function countRecords(
-  account: TestAccount,
-  route: string,
-): Promise<number> {
-  return (await account.api.get(route)).data.items.length;
 }
 
 async function expectPictureWidth(
@@ -45,7 +39,7 @@ async function expectPictureWidth(
   );
 }
 
-test('acceptance 12: deleting a session removes its 2 photos from Journal, Gallery, the phone and the server', async ({
+test('deleting a session removes its 2 photos from Journal, Gallery, the phone and the server (acceptance check 12)', async ({
   page,
   surfer,
   stack,
@@ -55,7 +49,7 @@ test('acceptance 12: deleting a session removes its 2 photos from Journal, Galle
   await expectPictureWidth(getSessionCards(page), 1024);
   await openTab(page, 'Gallery');
   await expect(getGalleryTiles(page)).toHaveCount(2);
-  await expect.poll(() => countRecords(surfer, '/media')).toBe(2);
+  await expectRecordCount(surfer, '/media', 2);
   expect(listServerFiles(stack, surfer)).toHaveLength(4);
 
   await openTab(page, 'Journal');
@@ -85,7 +79,7 @@ test('a refused upload keeps its picture and shows Retry, which uploads it', asy
   await page.unroute(UPLOAD_ROUTE);
   await getButton(page, 'Retry upload').click();
 
-  await expect.poll(() => countRecords(surfer, '/media')).toBe(1);
+  await expectRecordCount(surfer, '/media', 1);
   await expect(getButton(page, 'Retry upload')).toBeHidden();
 });
 
@@ -101,7 +95,7 @@ test('journal text syncs while an upload is stuck', async ({
   await fillMinimalSession(page);
   await saveSession(page);
 
-  await expect.poll(() => countRecords(surfer, '/sessions')).toBe(2);
+  await expectRecordCount(surfer, '/sessions', 2);
 });
 
 // A restart gives every stored file a new URI, as a moved app container does.
@@ -119,7 +113,7 @@ test('media attached offline is shown after a restart, and uploads on reconnect'
 
   await device.setOnline(true);
 
-  await expect.poll(() => countRecords(surfer, '/media')).toBe(2);
+  await expectRecordCount(surfer, '/media', 2);
   await expectPictureWidth(getGalleryTiles(page).last(), 640);
   await expect(page.getByRole('img', {name: /upload/i})).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-import {postSession} from '../../e2e/accountSteps';
+import {postSession} from '../../e2e/apiSteps';
 import {test} from '../fixtures';
 import {stallRequests} from '../steps';
 

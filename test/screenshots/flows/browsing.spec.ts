@@ -1,5 +1,5 @@
-import {postRecord, postSession} from '../../e2e/accountSteps';
-import {getSessionCards, postSpot} from '../../e2e/browseSteps';
+import {postRecord, postSession, postSpot} from '../../e2e/apiSteps';
+import {getSessionCards} from '../../e2e/sessionSteps';
 import {expect} from '../../e2e/harness';
 import {LONG_SPOT_NAME, test} from '../fixtures';
 
@@ -61,11 +61,11 @@ test('journal', async ({app, captureState, demoAccount, device, page}) => {
   const pin = page.getByRole('button', {name: 'Steamer Lane, '});
   await expect(async () => {
     await page
-      .getByTestId('map')
-      .getByText(/^\d{3}$/)
+      .getByRole('button')
+      .filter({hasText: /^\d{3}$/})
       .click({timeout: 1000});
     await pin.waitFor({timeout: 1000});
-  }).toPass();
+  }).toPass({timeout: 30_000});
   await pin.click();
   await captureState('map-callout');
   await page.getByTestId('spot-callout').click();

@@ -1,6 +1,6 @@
 import {importSampleForecast} from '../../e2e/harness';
-import {postSpot} from '../../e2e/browseSteps';
-import {getConditionsPanel, STEAMER_LANE} from '../../e2e/sessionSteps';
+import {postSpot, STEAMER_LANE} from '../../e2e/apiSteps';
+import {getConditionsPanel} from '../../e2e/sessionSteps';
 import {LONG_SPOT_NAME, test} from '../fixtures';
 import {attachFiles, chooseSpot, chooseStars} from '../steps';
 

@@ -1,5 +1,4 @@
-import {postSession} from '../../e2e/accountSteps';
-import {postSpot} from '../../e2e/browseSteps';
+import {postSession, postSpot} from '../../e2e/apiSteps';
 import {postMedia} from '../../e2e/mediaSteps';
 import {LONG_SPOT_NAME, test} from '../fixtures';
 import {attachFiles, chooseSpot, chooseStars, stallRequests} from '../steps';

@@ -1,4 +1,4 @@
-import {postSpot} from '../../e2e/browseSteps';
+import {postSpot} from '../../e2e/apiSteps';
 import {LONG_SPOT_NAME, test} from '../fixtures';
 
 test('settings', async ({app, captureState, demoAccount, device, page}) => {
