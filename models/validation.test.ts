@@ -1,5 +1,6 @@
 import {convertToFeet} from './units';
 import {
+  boardValuesSchema,
   emailSchema,
   getWaveHeightRange,
   passwordSchema,
@@ -7,7 +8,9 @@ import {
   spotValuesSchema,
 } from './validation';
 
-const {notes, stars, waveHeightFt} = sessionValuesSchema.shape;
+const {durationMin, notes, stars, waveHeightFt} = sessionValuesSchema.shape;
+const {lengthIn, name: boardName} = boardValuesSchema.shape;
+const {name: spotName} = spotValuesSchema.shape;
 
 it('offers a range in meters whose maximum is valid', () => {
   const range = getWaveHeightRange('m');
@@ -22,7 +25,15 @@ it.each([
   ['missing stars', stars, null, 'required'],
   ['half a star', stars, 2.5, 'out_of_range'],
   ['5,001 characters of notes', notes, 'a'.repeat(5001), 'too_long'],
-  ['a blank name', spotValuesSchema.shape.name, ' \0 ', 'required'],
+  ['6 stars', stars, 6, 'out_of_range'],
+  ['0 minutes', durationMin, 0, 'out_of_range'],
+  ['601 minutes', durationMin, 601, 'out_of_range'],
+  ['a wave of 60.5 ft', waveHeightFt, 60.5, 'out_of_range'],
+  ['a board of 47 in', lengthIn, 47, 'out_of_range'],
+  ['a board of 145 in', lengthIn, 145, 'out_of_range'],
+  ['a 41-character board name', boardName, 'a'.repeat(41), 'too_long'],
+  ['a 61-character spot name', spotName, 'a'.repeat(61), 'too_long'],
+  ['a blank name', spotName, ' \0 ', 'required'],
   ['an address without a domain', emailSchema, 'kai@example', 'invalid_email'],
   ['a 7-character password', passwordSchema, '1234567', 'password_length'],
   [

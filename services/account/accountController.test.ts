@@ -69,6 +69,19 @@ describe('start', () => {
   });
 });
 
+it('keeps the token in the keychain and out of the preference storage', async () => {
+  const setItem = jest.spyOn(app.device.preferenceStorage, 'setItem');
+  await signIn();
+  await app.controller.setPreferences({themeId: 'oled'});
+
+  expect(await loadCredentials(app.device.secureStorage)).toMatchObject({
+    accessToken: 'token',
+  });
+  expect(setItem.mock.calls.map(([, text]) => JSON.parse(text))).toEqual([
+    {...DEFAULT_PREFERENCES, themeId: 'oled'},
+  ]);
+});
+
 describe('sync', () => {
   it('captures and sends an offline session on reconnect, after a restart', async () => {
     app.device.controls.setOnline(false);

@@ -1,21 +1,16 @@
 // The app's media services against the real server.
-import {readdirSync} from 'node:fs';
+import {readdirSync, renameSync, rmSync} from 'node:fs';
 import path from 'node:path';
 import type {PhotoEdit} from '../../models/media';
 import {listGalleryItems} from '../../services/database/gallery';
 import {savePhotoEdit} from '../../services/database/media';
 import {TransferError} from '../../services/device/transferError';
+import {createFakeCapabilities} from '../fakes/capabilities';
 import {logSessionWithPhoto, ONE_PIXEL_PNG} from '../support/photos';
-import {
-  SERVER_STARTUP_TIMEOUT_MS,
-  startRealServer,
-  waitUntil,
-} from '../support/realServer';
-import type {RealServer} from '../support/realServer';
-import {authenticateAccount} from '../support/testAccount';
-import type {TestAccount} from '../support/testAccount';
+import {waitUntil} from '../support/realServer';
 import {setUpTestApps} from '../support/testApp';
 import type {TestApp} from '../support/testApp';
+import {setUpSyncTests} from './syncFixture';
 
 const PHOTO_EDIT: PhotoEdit = {
   crop: {x: 0.125, y: 0, w: 0.75, h: 1},
@@ -33,26 +28,16 @@ const PHOTO_EDIT: PhotoEdit = {
   ],
 };
 
+const fixture = setUpSyncTests();
 const launchApp = setUpTestApps();
-let server: RealServer;
-let account: TestAccount;
 
 async function launchSignedInApp(): Promise<TestApp> {
-  const app = await launchApp(server.config.apiUrl);
-  await app.controller.signIn(account.email, account.password);
+  const app = await launchApp(fixture.server.config.apiUrl);
+  await app.controller.signIn(fixture.account.email, fixture.account.password);
   app.getAccount().sync.start();
   await app.waitForSync('backedUp');
   return app;
 }
-
-beforeAll(async () => {
-  server = await startRealServer();
-}, SERVER_STARTUP_TIMEOUT_MS);
-afterAll(() => server.stop());
-
-beforeEach(async () => {
-  account = await authenticateAccount(server.config.apiUrl, 'signup');
-});
 
 it('stores one row and one file when the response to an upload is lost', async () => {
   const phone = await launchSignedInApp();
@@ -69,13 +54,44 @@ it('stores one row and one file when the response to an upload is lost', async (
   phone.getAccount().sync.syncNow();
   await phone.waitForSync('backedUp');
 
-  expect((await account.api.get('/media')).data.items).toHaveLength(1);
+  expect((await fixture.account.api.get('/media')).data.items).toHaveLength(1);
   const fileNames = readdirSync(
-    path.join(server.config.environment.MEDIA_DIRECTORY, account.user.id),
+    path.join(
+      fixture.server.config.environment.MEDIA_DIRECTORY,
+      fixture.account.user.id,
+    ),
   );
   expect(fileNames.map(name => path.extname(name)).sort()).toEqual([
     '.file',
     '.jpg',
+  ]);
+});
+
+it('uploads a photo that was attached offline, after the cache is purged and the container moves', async () => {
+  const phone = await launchSignedInApp();
+  const {device} = phone;
+  device.controls.setOnline(false);
+  const photo = await logSessionWithPhoto(phone);
+  await phone.controller.dispose();
+  const {directory} = device.controls;
+  rmSync(path.join(directory, 'cache'), {recursive: true});
+  renameSync(directory, `${directory}-moved`);
+  Object.assign(
+    device,
+    createFakeCapabilities({
+      apiUrl: device.apiUrl,
+      directory: `${directory}-moved`,
+    }),
+    {secureStorage: device.secureStorage},
+  );
+
+  await phone.restart();
+  phone.getAccount().sync.start();
+  await phone.waitForSync('backedUp');
+
+  expect(await device.files.exists(photo.localPath!)).toBe(true);
+  expect((await fixture.account.api.get('/media')).data.items).toMatchObject([
+    {id: photo.id},
   ]);
 });
 

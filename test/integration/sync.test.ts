@@ -15,49 +15,20 @@ import {
   updateSession,
 } from '../../services/database/sessions';
 import {listCustomSpots} from '../../services/database/spots';
-import {createApi} from '../../services/api/client';
-import type {Api} from '../../services/api/client';
 import type {Database} from '../../services/database/database';
-import {pullChanges} from '../../services/sync/pull';
 import {pushOutbox} from '../../services/sync/push';
 import {backUpAccount} from '../support/accountBackup';
 import {createTestDatabase} from '../support/database';
 import {logSession, readSession} from '../support/journal';
-import {
-  SERVER_STARTUP_TIMEOUT_MS,
-  startRealServer,
-} from '../support/realServer';
-import type {RealServer} from '../support/realServer';
-import {authenticateAccount} from '../support/testAccount';
-import type {TestAccount} from '../support/testAccount';
+import {setUpSyncTests} from './syncFixture';
 
 const REEF = {name: 'Reef', lat: 36.95, lon: -122.02};
-let server: RealServer;
-let account: TestAccount;
-let api: Api;
+const fixture = setUpSyncTests();
 let phone: Database;
 let tablet: Database;
 let elapsedMs: number;
 
-async function synchronize(...databases: Database[]): Promise<void> {
-  for (const database of databases) {
-    await pullChanges(database, api);
-    expect((await pushOutbox(database, api)).error).toBeNull();
-    await pullChanges(database, api);
-  }
-}
-
-beforeAll(async () => {
-  server = await startRealServer();
-}, SERVER_STARTUP_TIMEOUT_MS);
-afterAll(() => server.stop());
-
 beforeEach(async () => {
-  account = await authenticateAccount(server.config.apiUrl, 'signup');
-  api = createApi({
-    apiUrl: server.config.apiUrl,
-    getToken: () => account.accessToken,
-  });
   elapsedMs = 0;
   const getNow = () => new Date(Date.now() + elapsedMs);
   [phone, tablet] = await Promise.all([
@@ -77,7 +48,7 @@ it('syncs zeros and notes with special characters unchanged', async () => {
     ...values,
     notes: ' 🌊 "100%" <b>\0\n\ud83c',
   });
-  await synchronize(phone, tablet);
+  await fixture.syncDatabases(phone, tablet);
 
   expect((await readSession(tablet, id)).session).toMatchObject({
     ...values,
@@ -87,40 +58,42 @@ it('syncs zeros and notes with special characters unchanged', async () => {
 
 it('stores one session when the response to its POST is lost', async () => {
   await logSession(phone);
-  const interceptorId = api.http.interceptors.response.use(() => {
+  const interceptorId = fixture.api.http.interceptors.response.use(() => {
     throw new ApiError('timeout', 'the response is lost');
   });
-  expect((await pushOutbox(phone, api)).sentCount).toBe(0);
-  api.http.interceptors.response.eject(interceptorId);
-  expect((await pushOutbox(phone, api)).sentCount).toBe(1);
+  expect((await pushOutbox(phone, fixture.api)).sentCount).toBe(0);
+  fixture.api.http.interceptors.response.eject(interceptorId);
+  expect((await pushOutbox(phone, fixture.api)).sentCount).toBe(1);
 
-  expect((await account.api.get('/sessions')).data.items).toHaveLength(1);
+  expect((await fixture.account.api.get('/sessions')).data.items).toHaveLength(
+    1,
+  );
 });
 
 it('keeps a session deleted when a tablet that edited it reconnects 100 days later', async () => {
   const session = await logSession(phone);
-  await synchronize(phone, tablet);
+  await fixture.syncDatabases(phone, tablet);
   await deleteSession(phone, session.id);
-  await synchronize(phone);
+  await fixture.syncDatabases(phone);
   elapsedMs = 100 * DAY_MS;
   await updateSession(tablet, session, {stars: 1});
-  await pushOutbox(tablet, api);
-  await synchronize(tablet, phone);
+  await pushOutbox(tablet, fixture.api);
+  await fixture.syncDatabases(tablet, phone);
 
   expect([await hasSessions(phone), await hasSessions(tablet)]).toEqual([
     false,
     false,
   ]);
-  expect((await account.api.get('/sessions')).data.items).toEqual([]);
+  expect((await fixture.account.api.get('/sessions')).data.items).toEqual([]);
 });
 
 it('keeps both of two concurrent notes until one is chosen', async () => {
   const session = await logSession(phone, {notes: 'first'});
-  await synchronize(phone, tablet);
+  await fixture.syncDatabases(phone, tablet);
   await updateSession(phone, session, {notes: 'from the phone'});
   elapsedMs = 1000;
   await updateSession(tablet, session, {notes: 'from the tablet'});
-  await synchronize(phone, tablet, phone);
+  await fixture.syncDatabases(phone, tablet, phone);
 
   const conflicted = (await readSession(phone, session.id)).session;
   expect([conflicted.notes, ...getConflictingNotes(conflicted)]).toEqual([
@@ -129,7 +102,7 @@ it('keeps both of two concurrent notes until one is chosen', async () => {
   ]);
 
   await chooseNotes(phone, conflicted, 'from the phone');
-  await synchronize(phone, tablet);
+  await fixture.syncDatabases(phone, tablet);
   expect(
     (await readSession(tablet, session.id)).session.noteVersions,
   ).toMatchObject([{text: 'from the phone'}]);
@@ -141,10 +114,10 @@ it('restores, as retired, a deleted board that another device has used', async (
     type: 'fish',
     lengthIn: 70,
   });
-  await synchronize(phone, tablet);
+  await fixture.syncDatabases(phone, tablet);
   await deleteBoard(phone, boardId);
   await logSession(tablet, {boardId});
-  await synchronize(phone, tablet, phone);
+  await fixture.syncDatabases(phone, tablet, phone);
 
   expect(await listBoards(phone)).toMatchObject([
     {id: boardId, retired: true, sessionCount: 1},
@@ -159,11 +132,11 @@ it('deletes a board and a spot together with the only session that used them', a
   });
   const spotId = await createSpot(phone, REEF);
   const session = await logSession(phone, {boardId, spotId});
-  await synchronize(phone);
+  await fixture.syncDatabases(phone);
   await deleteSession(phone, session.id);
   await deleteBoard(phone, boardId);
   await deleteSpot(phone, spotId);
-  await synchronize(phone);
+  await fixture.syncDatabases(phone);
 
   expect([
     ...(await listBoards(phone)),
@@ -173,10 +146,10 @@ it('deletes a board and a spot together with the only session that used them', a
 
 it('lets a new spot take the name of one that was just deleted', async () => {
   const spotId = await createSpot(phone, REEF);
-  await synchronize(phone);
+  await fixture.syncDatabases(phone);
   await deleteSpot(phone, spotId);
   await createSpot(phone, REEF);
-  await synchronize(phone);
+  await fixture.syncDatabases(phone);
 
   expect(await listCustomSpots(phone)).toMatchObject([{name: 'Reef'}]);
 });
@@ -184,7 +157,7 @@ it('lets a new spot take the name of one that was just deleted', async () => {
 it('gives the second of two spots with one name a suffix, and both a station', async () => {
   await createSpot(phone, REEF);
   await createSpot(tablet, REEF);
-  await synchronize(phone, tablet);
+  await fixture.syncDatabases(phone, tablet);
 
   expect(await listCustomSpots(tablet)).toMatchObject([
     {name: 'Reef', tideStationId: expect.any(String)},
@@ -194,18 +167,18 @@ it('gives the second of two spots with one name a suffix, and both a station', a
 
 it('repairs a server that was restored from an older backup', async () => {
   const deleted = await logSession(phone);
-  await synchronize(phone);
+  await fixture.syncDatabases(phone);
   const restore = await backUpAccount(
-    server.config.databaseUrl,
-    account.user.id,
+    fixture.server.config.databaseUrl,
+    fixture.account.user.id,
   );
   await deleteSession(phone, deleted.id);
   const added = await logSession(phone, {
     spotId: await createSpot(phone, REEF),
   });
-  await synchronize(phone);
+  await fixture.syncDatabases(phone);
   await restore();
-  await synchronize(phone, tablet);
+  await fixture.syncDatabases(phone, tablet);
 
   expect(await getSession(tablet, deleted.id)).toBeNull();
   expect((await readSession(tablet, added.id)).spot?.name).toBe('Reef');
