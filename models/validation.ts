@@ -1,3 +1,5 @@
+// The message of each issue is a code, which the screens translate: required, out_of_range,
+// too_long, in_future, invalid_email, password_length or invalid_code.
 import {z} from 'zod';
 import {BOARD_TYPES} from './board';
 import {TIDE_TRENDS, TIDE_TYPES} from './conditions';
@@ -5,16 +7,6 @@ import {HOUR_MS, normalizeInstant} from './localTime';
 import {cleanText, countCharacters} from './text';
 import {convertFromFeet} from './units';
 import type {HeightUnit} from './units';
-
-/** The message of every issue that these schemas report. */
-export type ValidationCode =
-  | 'required'
-  | 'out_of_range'
-  | 'too_long'
-  | 'in_future'
-  | 'invalid_email'
-  | 'password_length'
-  | 'invalid_code';
 
 export interface Range {
   min: number;

@@ -65,7 +65,7 @@ export function CodeForm({
   async function resendCode(): Promise<void> {
     await controller.requestCode(email);
     setCode('');
-    countdown.restart();
+    countdown.restartCountdown();
     showToast(t('welcome.codeResent'));
   }
 

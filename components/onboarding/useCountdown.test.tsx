@@ -23,11 +23,11 @@ describe('useCountdown', () => {
     expect(result.current.remainingS).toBe(0);
   });
 
-  it('stays at zero until restart is called', async () => {
+  it('stays at zero until restartCountdown is called', async () => {
     const {result} = await renderHook(() => useCountdown(30, false));
     expect(result.current.remainingS).toBe(0);
 
-    await act(() => result.current.restart());
+    await act(() => result.current.restartCountdown());
 
     expect(result.current.remainingS).toBe(30);
   });

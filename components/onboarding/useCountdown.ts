@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 
 interface Countdown {
   remainingS: number;
-  restart: () => void;
+  restartCountdown: () => void;
 }
 
 /** Follows the clock, because timers pause while the surfer is in the mail app. */
@@ -26,10 +26,10 @@ export function useCountdown(
     return () => clearInterval(interval);
   }, [isRunning]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     const restartedAt = Date.now();
     setNow(restartedAt);
     setStartedAt(restartedAt);
   }
-  return {remainingS, restart};
+  return {remainingS, restartCountdown};
 }

@@ -7,7 +7,7 @@ import {DEV_DIRECTORY} from '../stack/paths';
 import {DEMO_EMAIL, TEST_PASSWORD} from '../testLogins';
 
 /** Writes the demo journal to the account that `accessToken` belongs to. */
-export async function seedDemoJournal(
+async function seedDemoJournal(
   config: BackendConfig,
   accessToken: string,
 ): Promise<void> {

@@ -62,16 +62,16 @@ def fill_sea(image: Image.Image, ys: np.ndarray, palette: Palette, depth: float)
 
 
 def draw_surfer(draw: ImageDraw.ImageDraw, x: float, y: float) -> None:
-    def transform(points: list[tuple[float, float]]) -> list[tuple[float, float]]:
+    def transform_points(points: list[tuple[float, float]]) -> list[tuple[float, float]]:
         return scale_points([(x + dx / 1000, y + dy / 750) for dx, dy in points])
 
-    draw.polygon(transform([(-150, -26), (-34, -6), (-30, 4), (-110, -6)]), fill=FOAM)
-    draw.polygon(transform([(-40, -8), (5, -4), (52, 9), (8, 7), (-40, -1)]), fill="#FFD166")
+    draw.polygon(transform_points([(-150, -26), (-34, -6), (-30, 4), (-110, -6)]), fill=FOAM)
+    draw.polygon(transform_points([(-40, -8), (5, -4), (52, 9), (8, 7), (-40, -1)]), fill="#FFD166")
     legs = [(-20, -5), (-7, -19), (-11, -35), (10, -25), (14, 0)]
     arms = [(-32, -58), (-16, -56), (1, -59), (16, -48), (32, -46)]
     for limb, width in ((legs, 17), (arms, 11), ([(-11, -33), (1, -60)], 28)):
-        draw.line(transform(limb), fill="#14121C", width=width, joint="curve")
-    draw.circle(transform([(6, -71)])[0], 17, fill="#14121C")
+        draw.line(transform_points(limb), fill="#14121C", width=width, joint="curve")
+    draw.circle(transform_points([(6, -71)])[0], 17, fill="#14121C")
 
 
 def draw_wave(image: Image.Image, random: Random, palette: Palette, base: float) -> None:

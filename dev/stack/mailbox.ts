@@ -9,7 +9,7 @@ export interface Mail {
 }
 
 /** Returns what dev/mail_sink.py has received for `recipient`, oldest first. */
-export async function readMail(
+async function readMail(
   mailboxFile: string,
   recipient: string,
 ): Promise<Mail[]> {

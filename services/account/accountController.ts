@@ -42,12 +42,12 @@ export function createAccountController(
   const enqueueTransition = createSerialQueue();
   let account: OpenAccount | null = null;
 
-  function publish(state: AuthenticationState): void {
+  function publishState(state: AuthenticationState): void {
     store.setState(({preferences}) => ({...state, preferences}), true);
   }
 
   function publishFailure(error: unknown): void {
-    publish({status: 'failed', error});
+    publishState({status: 'failed', error});
   }
 
   function getLanguage(): Language {
@@ -70,40 +70,44 @@ export function createAccountController(
     }
   }
 
-  async function open(
+  async function loadAccount(
     credentials: Credentials,
     isNewAccount = false,
   ): Promise<OpenAccount> {
-    const opened: OpenAccount = await openAccount(
+    const loadedAccount: OpenAccount = await openAccount(
       device,
       credentials,
       isNewAccount,
       {
-        onStateChange: () => publish(opened.getState()),
+        onStateChange: () => publishState(loadedAccount.getState()),
         onPreferences: applyPreferences,
-        onAccountDeleted: () => leave(opened, 'erase').catch(publishFailure),
+        onAccountDeleted: () =>
+          signOutAccount(loadedAccount, 'erase').catch(publishFailure),
       },
     );
-    account = opened;
-    return opened;
+    account = loadedAccount;
+    return loadedAccount;
   }
 
   /** Publishes `nextState` first, so that no screen reads a closed database. */
-  async function close(
+  async function closeAccount(
     retention: Retention,
     nextState: AuthenticationState,
   ): Promise<void> {
-    const closing = account;
+    const closingAccount = account;
     account = null;
-    publish(nextState);
-    await closing?.close(retention);
+    publishState(nextState);
+    await closingAccount?.close(retention);
   }
 
-  function leave(leaving: OpenAccount, retention: Retention): Promise<void> {
+  function signOutAccount(
+    targetAccount: OpenAccount,
+    retention: Retention,
+  ): Promise<void> {
     return enqueueTransition(async () => {
-      if (account === leaving) {
+      if (account === targetAccount) {
         try {
-          await close(retention, {
+          await closeAccount(retention, {
             status: 'signedOut',
             wasAccountDeleted: retention === 'erase',
           });
@@ -114,48 +118,49 @@ export function createAccountController(
     });
   }
 
-  async function restore(): Promise<void> {
+  async function restoreAccount(): Promise<void> {
     const [preferences, credentials] = await Promise.all([
       loadPreferences(device.preferenceStorage),
       loadCredentials(device.secureStorage),
     ]);
     store.setState({preferences});
     if (!credentials) {
-      publish({status: 'signedOut', wasAccountDeleted: false});
+      publishState({status: 'signedOut', wasAccountDeleted: false});
       return;
     }
-    const restored = account ?? (await open(credentials));
-    const state = restored.getState();
+    const restoredAccount = account ?? (await loadAccount(credentials));
+    const state = restoredAccount.getState();
     await applyPreferences(
       await resolvePreferences(state.database, preferences),
     );
-    publish(state);
+    publishState(state);
   }
 
-  async function enter(
+  async function signInAccount(
     response: AuthResponse,
     isNewAccount: boolean,
   ): Promise<void> {
     const credentials = createCredentials(response);
     if (account && account.getState().user.id !== credentials.user.id) {
       // Its token was refused, so this may be the only copy of that journal.
-      await close('keep', {status: 'starting'});
+      await closeAccount('keep', {status: 'starting'});
     }
     await saveCredentials(device.secureStorage, credentials);
     account?.resume(credentials);
-    const entered = account ?? (await open(credentials, isNewAccount));
-    await entered.applyUser(response.user);
-    publish(entered.getState());
-    entered.getState().sync.start();
+    const signedInAccount =
+      account ?? (await loadAccount(credentials, isNewAccount));
+    await signedInAccount.applyUser(response.user);
+    publishState(signedInAccount.getState());
+    signedInAccount.getState().sync.start();
   }
 
-  async function authenticate(
+  async function completeSignIn(
     request: Promise<AuthResponse>,
     isNewAccount = false,
   ): Promise<User> {
     const response = await request;
     await enqueueTransition(() =>
-      enter(response, isNewAccount).catch(publishFailure),
+      signInAccount(response, isNewAccount).catch(publishFailure),
     );
     return response.user;
   }
@@ -163,20 +168,22 @@ export function createAccountController(
   async function updateUser(
     send: (api: Api) => Promise<RemoteUser>,
   ): Promise<void> {
-    const updating = getAccount();
-    await updating.applyUser(await send(updating.getState().api));
+    const targetAccount = getAccount();
+    await targetAccount.applyUser(await send(targetAccount.getState().api));
   }
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
-    start: () => enqueueTransition(() => restore().catch(publishFailure)),
-    dispose: () => enqueueTransition(() => close('keep', {status: 'starting'})),
+    start: () =>
+      enqueueTransition(() => restoreAccount().catch(publishFailure)),
+    dispose: () =>
+      enqueueTransition(() => closeAccount('keep', {status: 'starting'})),
     async setPreferences(changes) {
       store.setState(({preferences}) => ({
         preferences: {...preferences, ...changes},
       }));
-      // The unsent list goes first: `restore` repairs the stored copy from it.
+      // The unsent list goes first: `restoreAccount` repairs the stored copy from it.
       await account?.sendPreferences(changes);
       await savePreferences(
         device.preferenceStorage,
@@ -184,18 +191,20 @@ export function createAccountController(
       );
     },
     async signOut() {
-      const leaving = getAccount();
+      const targetAccount = getAccount();
       // After a 401 the server may have lost the account, and with it the backup.
-      await leave(
-        leaving,
-        leaving.getState().needsSignIn ? 'keep' : 'keepIfUnsent',
+      await signOutAccount(
+        targetAccount,
+        targetAccount.getState().needsSignIn ? 'keep' : 'keepIfUnsent',
       );
       // Not awaited, because signing out works offline. The token's only copy
       // is gone, and one that the server could not revoke expires by itself.
-      Promise.allSettled([accountApi.revokeToken(leaving.getState().api)]);
+      Promise.allSettled([
+        accountApi.revokeToken(targetAccount.getState().api),
+      ]);
     },
     signUp: (email, password) =>
-      authenticate(
+      completeSignIn(
         accountApi.signUp(anonymousApi, {
           email,
           password,
@@ -204,29 +213,29 @@ export function createAccountController(
         true,
       ),
     signIn: (email, password) =>
-      authenticate(
+      completeSignIn(
         accountApi.signInWithPassword(anonymousApi, {email, password}),
       ),
     requestCode: email =>
       accountApi.requestCode(anonymousApi, email, getLanguage()),
     signInWithCode: (email, code) =>
-      authenticate(accountApi.signInWithCode(anonymousApi, {email, code})),
+      completeSignIn(accountApi.signInWithCode(anonymousApi, {email, code})),
     confirmEmail: code => updateUser(api => accountApi.confirmEmail(api, code)),
     correctEmail: email =>
       updateUser(api => accountApi.correctEmail(api, email, getLanguage())),
     changePassword: password =>
       updateUser(api => accountApi.changePassword(api, password)),
     async deleteAccount() {
-      const deleting = getAccount();
+      const targetAccount = getAccount();
       try {
-        await accountApi.deleteAccount(deleting.getState().api);
+        await accountApi.deleteAccount(targetAccount.getState().api);
       } catch (error) {
         // A 410 answers the retry of a request whose response was lost.
         if (!(error instanceof ApiError && error.code === 'account_deleted')) {
           throw error;
         }
       }
-      await leave(deleting, 'erase');
+      await signOutAccount(targetAccount, 'erase');
     },
   };
 }

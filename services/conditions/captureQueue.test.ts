@@ -16,7 +16,7 @@ import {
 import {captureOutstandingConditions} from './captureQueue';
 
 const fixture = setUpFakeServer();
-const capture = () =>
+const runCaptureQueue = () =>
   captureOutstandingConditions(fixture.database, fixture.api);
 const getConditions = async (id: string) =>
   (await readSession(fixture.database, id)).conditions;
@@ -24,8 +24,8 @@ const OLD_START_AT = '2025-01-05T12:00:00.000Z';
 
 it('fetches once, for the start time at the spot and its station', async () => {
   const {id, startAt} = await logSession(fixture.database);
-  await capture();
-  await capture();
+  await runCaptureQueue();
+  await runCaptureQueue();
 
   const {spot, conditions} = await readSession(fixture.database, id);
   expect(fixture.server.requests).toMatchObject([
@@ -43,7 +43,7 @@ it('fetches once, for the start time at the spot and its station', async () => {
 
 it('does not fetch for an old session', async () => {
   await logSession(fixture.database, {startAt: OLD_START_AT});
-  await capture();
+  await runCaptureQueue();
 
   expect(fixture.server.requests).toEqual([]);
 });
@@ -51,7 +51,7 @@ it('does not fetch for an old session', async () => {
 it('fetches for an old session on request', async () => {
   const {id} = await logSession(fixture.database, {startAt: OLD_START_AT});
   await requestCapture(fixture.database, id);
-  await capture();
+  await runCaptureQueue();
 
   expect((await getConditions(id)).status).toBe('complete');
 });
@@ -60,7 +60,7 @@ it.each([429, 500])('stays pending after a %i', async status => {
   const {id} = await logSession(fixture.database);
   fixture.server.respond = () => ({status});
 
-  await expect(capture()).rejects.toMatchObject({status});
+  await expect(runCaptureQueue()).rejects.toMatchObject({status});
   expect((await getConditions(id)).status).toBe('pending');
 });
 
@@ -68,14 +68,14 @@ it('stays pending after the timeout', async () => {
   const {id} = await logSession(fixture.database);
   fixture.server.respond = () => ({delayMs: 15_000});
 
-  await expect(capture()).rejects.toMatchObject({code: 'timeout'});
+  await expect(runCaptureQueue()).rejects.toMatchObject({code: 'timeout'});
   expect((await getConditions(id)).status).toBe('pending');
 });
 
 it('fails when the server refuses the lookup', async () => {
   const {id} = await logSession(fixture.database);
   fixture.server.respond = () => ({status: 422});
-  await capture();
+  await runCaptureQueue();
 
   expect((await getConditions(id)).status).toBe('failed');
 });
@@ -87,14 +87,14 @@ it('captures the other sessions when one lookup fails', async () => {
   fixture.server.respond = ({query}) =>
     query.lat === '-8.815' ? {status: 500} : undefined;
 
-  await expect(capture()).rejects.toMatchObject({status: 500});
+  await expect(runCaptureQueue()).rejects.toMatchObject({status: 500});
   expect((await getConditions(id)).status).toBe('complete');
 });
 
 it('still fetches 6 days after the save', async () => {
   const {id} = await logSession(fixture.database);
   fixture.clockOffsetMs = 6 * DAY_MS;
-  await capture();
+  await runCaptureQueue();
 
   expect((await getConditions(id)).status).toBe('complete');
 });
@@ -102,17 +102,17 @@ it('still fetches 6 days after the save', async () => {
 it('fails after 7 days, until Retry', async () => {
   const {id} = await logSession(fixture.database);
   fixture.clockOffsetMs = 7.1 * DAY_MS;
-  await capture();
+  await runCaptureQueue();
   expect((await getConditions(id)).status).toBe('failed');
 
   await requestCapture(fixture.database, id);
-  await capture();
+  await runCaptureQueue();
   expect((await getConditions(id)).status).toBe('complete');
 });
 
 it('keeps a manual windKn and fills the other fields', async () => {
   const {id} = await logSession(fixture.database, {manualWindKn: 0});
-  await capture();
+  await runCaptureQueue();
 
   expect(await getConditions(id)).toMatchObject({
     status: 'manual',
@@ -127,7 +127,7 @@ it('discards a late response for the previous spot', async () => {
     await updateSession(fixture.database, session, {spotId: ULUWATU});
     return undefined;
   };
-  await capture();
+  await runCaptureQueue();
 
   expect(
     (await readSession(fixture.database, session.id)).session
@@ -142,7 +142,7 @@ it('discards a late response for a deleted session', async () => {
     await deleteSession(fixture.database, id);
     return undefined;
   };
-  await capture();
+  await runCaptureQueue();
 
   expect(await getSession(fixture.database, id)).toBeNull();
 });
@@ -150,12 +150,12 @@ it('discards a late response for a deleted session', async () => {
 it('refreshes a capture that a clock far ahead has stamped', async () => {
   fixture.clockOffsetMs = 100 * DAY_MS;
   const {id} = await logSession(fixture.database);
-  await capture();
+  await runCaptureQueue();
   fixture.clockOffsetMs = 0;
   fixture.server.respond = () => ({body: {...COMPLETE_REPORT, windKn: 20}});
   await requestCapture(fixture.database, id);
-  await capture();
-  await capture();
+  await runCaptureQueue();
+  await runCaptureQueue();
 
   expect((await getConditions(id)).windKn).toBe(20);
   expect(fixture.server.requests).toHaveLength(2);
@@ -163,12 +163,12 @@ it('refreshes a capture that a clock far ahead has stamped', async () => {
 
 it('keeps captured values that a refresh no longer finds', async () => {
   const {id} = await logSession(fixture.database);
-  await capture();
+  await runCaptureQueue();
   fixture.server.respond = () => ({
     body: {...FAILED_REPORT, status: 'partial', tideFt: 1},
   });
   await requestCapture(fixture.database, id);
-  await capture();
+  await runCaptureQueue();
 
   expect(await getConditions(id)).toMatchObject({
     status: 'complete',

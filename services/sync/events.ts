@@ -23,13 +23,13 @@ export function listenForEvents(
     );
     let hasReceivedEvent = false;
 
-    function disconnect(): void {
+    function closeSocket(): void {
       socket.close();
       // Offline, the closing handshake would not complete.
       resolve();
     }
 
-    signal.addEventListener('abort', disconnect);
+    signal.addEventListener('abort', closeSocket);
     socket.onopen = () => socket.send(JSON.stringify({token: api.getToken()}));
     socket.onmessage = message => {
       const event = eventSchema.safeParse(parseJson(String(message.data)));
@@ -39,7 +39,7 @@ export function listenForEvents(
       }
     };
     socket.onclose = ({code}) => {
-      signal.removeEventListener('abort', disconnect);
+      signal.removeEventListener('abort', closeSocket);
       if (AUTHENTICATION_CLOSE_CODES.includes(code)) {
         handlers.onAuthenticationFailure();
       }

@@ -17,7 +17,7 @@ import {getSyncState, updateSyncState} from '../database/syncState';
 import {pullChanges} from './pull';
 
 const fixture = setUpFakeServer();
-const pull = () => pullChanges(fixture.database, fixture.api);
+const runPull = () => pullChanges(fixture.database, fixture.api);
 const REEF = {name: 'Reef', lat: 34, lon: -120};
 
 function pullChange(
@@ -28,7 +28,7 @@ function pullChange(
   fixture.server.respond = () => ({
     body: {...EMPTY_SYNC_PAGE, changes: [{entity, id, record}]},
   });
-  return pull();
+  return runPull();
 }
 
 it('keeps the cursor of the last committed page when a later page fails', async () => {
@@ -37,7 +37,7 @@ it('keeps the cursor of the last committed page when a later page fails', async 
       ? {body: {...EMPTY_SYNC_PAGE, nextCursor: 500, hasMore: true}}
       : {status: 500};
 
-  await expect(pull()).rejects.toMatchObject({status: 500});
+  await expect(runPull()).rejects.toMatchObject({status: 500});
   expect(await getSyncState(fixture.database)).toMatchObject({
     cursor: 500,
     hasCompletedFirstDownload: false,
@@ -50,7 +50,7 @@ it('waits longer for a page than for other responses', async () => {
     body: {...EMPTY_SYNC_PAGE, nextCursor: 500},
     delayMs: 100,
   });
-  await pull();
+  await runPull();
 
   expect((await getSyncState(fixture.database)).cursor).toBe(500);
 });
@@ -85,7 +85,7 @@ it('accepts a session that arrives before its spot', async () => {
 });
 
 it('reports no session change for the echo of its own write', async () => {
-  await pull();
+  await runPull();
   const session = await logSession(fixture.database);
   const listener = jest.fn();
   fixture.database.subscribe(listener);
@@ -129,7 +129,7 @@ describe('on a new epoch', () => {
   );
 
   it('pulls from zero', async () => {
-    await pull();
+    await runPull();
 
     expect(
       fixture.server.requests.map(request => request.query.cursor),
@@ -142,7 +142,7 @@ describe('on a new epoch', () => {
     const deleted = await logSession(fixture.database);
     await deleteSession(fixture.database, deleted.id);
     await fixture.database.orm.delete(outbox);
-    await pull();
+    await runPull();
 
     const entries = await fixture.database.orm.select().from(outbox);
     expect(entries.map(entry => entry.entityId).sort()).toEqual(
@@ -154,7 +154,7 @@ describe('on a new epoch', () => {
     const {id} = await logSession(fixture.database);
     await insertPhotoRow(fixture.database, id, {id: 'held'});
     await insertPhotoRow(fixture.database, id, {id: 'remote', localPath: null});
-    await pull();
+    await runPull();
 
     expect(
       await fixture.database.orm.select().from(media).orderBy(media.id),

@@ -11,7 +11,7 @@ import {pullChanges} from './pull';
 import {pushOutbox} from './push';
 
 const fixture = setUpFakeServer();
-const push = () => pushOutbox(fixture.database, fixture.api);
+const runPush = () => pushOutbox(fixture.database, fixture.api);
 const countEntries = () => countEntriesByState(fixture.database);
 const getRoutes = () => fixture.server.requests.map(request => request.route);
 
@@ -35,7 +35,7 @@ it('sends a board before a session, and clears both entries', async () => {
     type: 'fish',
     lengthIn: null,
   });
-  await push();
+  await runPush();
 
   expect(getRoutes()).toEqual(['POST /boards', 'POST /sessions']);
   expect(await countEntries()).toEqual({
@@ -49,7 +49,7 @@ it('sends a board before a session, and clears both entries', async () => {
 it('sends only the delete of a session that was deleted before it was sent', async () => {
   const {id} = await logSession(fixture.database);
   await deleteSession(fixture.database, id);
-  await push();
+  await runPush();
 
   expect(getRoutes()).toEqual([`DELETE /sessions/${id}`]);
 });
@@ -62,7 +62,7 @@ it('sends a session again if it changed while in flight', async () => {
     }
     return undefined;
   };
-  await push();
+  await runPush();
 
   expect(fixture.server.requests.map(request => request.body.stars)).toEqual([
     4, 5,
@@ -74,10 +74,10 @@ it.each([401, 429, 500])(
   async status => {
     await logSession(fixture.database);
     fixture.server.respond = () => ({status});
-    expect(await push()).toMatchObject({sentCount: 0, error: {status}});
+    expect(await runPush()).toMatchObject({sentCount: 0, error: {status}});
 
     fixture.server.respond = () => undefined;
-    expect(await push()).toMatchObject({sentCount: 1, error: null});
+    expect(await runPush()).toMatchObject({sentCount: 1, error: null});
   },
 );
 
@@ -85,19 +85,19 @@ it('retries a 404 only after the next pull', async () => {
   await pullChanges(fixture.database, fixture.api);
   await logSession(fixture.database);
   fixture.server.respond = () => ({status: 404});
-  await push();
+  await runPush();
   fixture.server.respond = () => undefined;
-  expect((await push()).sentCount).toBe(0);
+  expect((await runPush()).sentCount).toBe(0);
 
   await pullChanges(fixture.database, fixture.api);
-  expect((await push()).sentCount).toBe(1);
+  expect((await runPush()).sentCount).toBe(1);
 });
 
 it('keeps a rejected entry without sending it again', async () => {
   await logSession(fixture.database);
   fixture.server.respond = () => ({status: 422});
-  await push();
-  await push();
+  await runPush();
+  await runPush();
 
   expect(getRoutes()).toHaveLength(1);
   expect((await countEntries()).rejected).toBe(1);
@@ -108,7 +108,7 @@ it('does not let entries that always fail block the others', async () => {
   fixture.server.respond = ({body}) =>
     failingIds.includes(String(body.id)) ? {status: 500} : undefined;
   for (let pass = 0; pass < 3; pass++) {
-    await push();
+    await runPush();
   }
 
   const {ready, deferred} = await countEntries();
@@ -118,7 +118,7 @@ it('does not let entries that always fail block the others', async () => {
 it('spares a failing server the rest of a long outbox', async () => {
   await importSessions(100);
   fixture.server.respond = () => ({status: 500});
-  await push();
+  await runPush();
 
   expect(getRoutes()).toHaveLength(4);
 });
@@ -132,7 +132,7 @@ it('sends a session that is logged during a 9,000-row import in the next batch',
     return undefined;
   };
 
-  expect((await push()).hasMore).toBe(true);
+  expect((await runPush()).hasMore).toBe(true);
   expect(
     fixture.server.requests.findIndex(request => request.body.stars === 5),
   ).toBe(4);

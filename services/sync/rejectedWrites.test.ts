@@ -15,7 +15,7 @@ import {
 import type {RejectedWrite} from './rejectedWrites';
 
 const fixture = setUpFakeServer();
-const discard = () =>
+const discardWrite = () =>
   discardRejectedWrite(fixture.database, fixture.api, write);
 const getStars = async () =>
   (await readSession(fixture.database, original.id)).session.stars;
@@ -53,7 +53,7 @@ it('sends the record again on retry', async () => {
 
 it("returns to the server's version on discard", async () => {
   fixture.server.respond = () => ({body: original});
-  await discard();
+  await discardWrite();
 
   expect(await getStars()).toBe(4);
   expect(await listRejectedWrites(fixture.database)).toEqual([]);
@@ -61,7 +61,7 @@ it("returns to the server's version on discard", async () => {
 
 it('deletes a record that the server never had on discard', async () => {
   fixture.server.respond = () => ({status: 404});
-  await discard();
+  await discardWrite();
 
   expect(await getSession(fixture.database, original.id)).toBeNull();
 });
@@ -69,7 +69,7 @@ it('deletes a record that the server never had on discard', async () => {
 it('discards nothing when the server does not answer', async () => {
   fixture.server.respond = () => ({status: 500});
 
-  await expect(discard()).rejects.toMatchObject({status: 500});
+  await expect(discardWrite()).rejects.toMatchObject({status: 500});
   expect(await getStars()).toBe(1);
 });
 
@@ -78,7 +78,7 @@ it('keeps an edit that is made during a discard', async () => {
     await updateSession(fixture.database, original, {stars: 2});
     return {body: original};
   };
-  await discard();
+  await discardWrite();
 
   expect(await getStars()).toBe(2);
 });
@@ -103,7 +103,7 @@ describe('when another device deletes the session', () => {
       await pullTombstone();
       return {body: original};
     };
-    await discard();
+    await discardWrite();
 
     expect(await getSession(fixture.database, original.id)).toBeNull();
   });

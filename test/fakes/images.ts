@@ -6,7 +6,7 @@ import type {
 } from '../../services/device/types';
 import type {FakeFileStorage} from './files';
 
-export const FAKE_PHOTO_SIZE: PixelSize = {width: 4000, height: 3000};
+const FAKE_PHOTO_SIZE: PixelSize = {width: 4000, height: 3000};
 
 /** Computes sizes and copies bytes. The end-to-end tests cover real pixels. */
 export function createFakeImageProcessor(

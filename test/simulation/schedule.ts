@@ -16,7 +16,7 @@ const MAX_DRAIN_ROUND_COUNT = 10;
 
 type Step = (context: StepContext) => Promise<unknown>;
 
-async function synchronize({
+async function syncDevice({
   device,
 }: Pick<StepContext, 'device'>): Promise<void> {
   await device.push();
@@ -34,7 +34,7 @@ const WEIGHTED_STEPS: [number, Step][] = [
   [1, edits.removePhoto],
   [5, edits.changeBoards],
   [5, edits.changeSpots],
-  [10, synchronize],
+  [10, syncDevice],
   [3, ({device}) => device.push()],
   [6, ({device}) => device.pull()],
   [1, ({device}) => device.capture()],
@@ -88,7 +88,7 @@ export async function drainDevices(
       break;
     }
     for (const device of devices) {
-      await synchronize({device});
+      await syncDevice({device});
     }
   }
   return countUnsent(devices);

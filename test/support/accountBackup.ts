@@ -15,10 +15,10 @@ export async function backUpAccount(
 ): Promise<() => Promise<void>> {
   const schema = `backup_${randomUUID().replaceAll('-', '')}`;
   const owner = escapeLiteral(userId);
-  const execute = async (statements: string[]) => {
+  const executeStatements = async (statements: string[]) => {
     await executeSql(databaseUrl, statements.join(';'));
   };
-  await execute([
+  await executeStatements([
     `CREATE SCHEMA ${schema}`,
     `CREATE TABLE ${schema}.account AS SELECT sync_version FROM account WHERE id = ${owner}`,
     ...TABLES.map(
@@ -27,7 +27,7 @@ export async function backUpAccount(
     ),
   ]);
   return () =>
-    execute([
+    executeStatements([
       ...TABLES.toReversed().map(
         table => `DELETE FROM ${table} WHERE owner_id = ${owner}`,
       ),

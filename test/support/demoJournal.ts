@@ -1,1 +1,1 @@
-export {seedDemoAccount, seedDemoJournal} from '../../dev/demo';
+export {seedDemoAccount} from '../../dev/demo';

@@ -11,7 +11,7 @@ import {deleteRedisKeys} from '../../dev/stack/redis';
 
 export {runPython} from '../../dev/stack/backend';
 export {importSampleForecast} from '../../dev/stack/forecast';
-export {readMail, waitForMail} from '../../dev/stack/mailbox';
+export {waitForMail} from '../../dev/stack/mailbox';
 export {executeSql} from '../../dev/stack/postgres';
 export {waitUntil} from '../../dev/stack/waitUntil';
 
@@ -43,7 +43,7 @@ export async function startRealServer({
   const directory = await mkdtemp(path.join(tmpdir(), `${name}-`));
   const processes = new Map<ServiceName, RunningProcess>();
 
-  async function stop() {
+  async function stopServer() {
     await Promise.all([...processes.values()].map(service => service.stop()));
     await dropDatabase(name);
     await deleteRedisKeys(`*${name}*`);
@@ -54,7 +54,7 @@ export async function startRealServer({
     const config = await prepareBackend({name, directory, environment});
     const server: RealServer = {
       config,
-      stop,
+      stop: stopServer,
       async startService(service) {
         processes.set(service, await startService(config, service, onLine));
       },
@@ -67,7 +67,7 @@ export async function startRealServer({
     }
     return server;
   } catch (error) {
-    await stop();
+    await stopServer();
     throw error;
   }
 }

@@ -60,7 +60,7 @@ export function Viewer({
   const isZoomed = zoomedId === currentMedia.id;
   const setIsZoomed = (value: boolean) =>
     setZoomedId(value ? currentMedia.id : null);
-  const close = () => navigation.goBack();
+  const closeViewer = () => navigation.goBack();
 
   function renderPage(index: number, frame: PixelSize): ReactElement {
     const media = getShownMedia(items[index]);
@@ -86,7 +86,7 @@ export function Viewer({
         isZoomed={zoomedId === media.id}
         onZoomChange={setIsZoomed}
         onTap={() => setAreBarsHidden(!areBarsHidden)}
-        onDismiss={close}
+        onDismiss={closeViewer}
         {...pageProps}
       />
     );
@@ -115,7 +115,7 @@ export function Viewer({
               }
               isZoomed={isZoomed}
               onZoomChange={isPhoto ? setIsZoomed : undefined}
-              onClose={close}
+              onClose={closeViewer}
             />
           </View>
           <View

@@ -43,11 +43,11 @@ class Quota:
     limits: str
     subject: str
 
-    def check(self) -> None:
+    def check_limit(self) -> None:
         """Raise a 429 if the quota is used up."""
         self._enforce(should_count=False)
 
-    def consume(self) -> None:
+    def count_use(self) -> None:
         """Count one use, or raise a 429."""
         self._enforce(should_count=True)
 
@@ -74,11 +74,11 @@ class Quota:
 
 
 def count_code_request_by_client(client_host: str) -> None:
-    Quota("code-client", get_settings().code_request_limit_per_client, client_host).consume()
+    Quota("code-client", get_settings().code_request_limit_per_client, client_host).count_use()
 
 
 def count_code_request_by_address(email: str) -> None:
-    Quota("code-address", get_settings().code_request_limit_per_address, email).consume()
+    Quota("code-address", get_settings().code_request_limit_per_address, email).count_use()
 
 
 @contextmanager
@@ -92,10 +92,10 @@ def limit_failed_sign_ins(
         Quota("failed-client", settings.failed_sign_in_limit_per_client, client_host),
     ]
     for quota in quotas:
-        quota.check()
+        quota.check_limit()
     try:
         yield
     except UnauthorizedError:
         for quota in quotas:
-            quota.consume()
+            quota.count_use()
         raise

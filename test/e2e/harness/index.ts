@@ -10,11 +10,7 @@ import type {Device} from './device';
 import type {Stack} from './globalSetup';
 
 export {expect};
-export {
-  importSampleForecast,
-  readMail,
-  waitForMail,
-} from '../../support/realServer';
+export {importSampleForecast, waitForMail} from '../../support/realServer';
 export {createCredentials} from '../../support/testAccount';
 export type {Device, TestAccount};
 
