@@ -69,7 +69,7 @@ export const map = {
 
 export const search = {
   title: 'Recherche',
-  field: 'Notes, spots ou planches',
+  field: 'Note, spot ou planche',
   spot: 'Spot',
   board: 'Planche',
   stars: 'Étoiles',

@@ -4,7 +4,7 @@ export const welcome = {
   signUp: 'S’inscrire',
   email: 'E-mail',
   password: 'Mot de passe',
-  newPasswordHint: 'Mot de passe, {{min}} car. min.',
+  newPasswordHint: 'Mot de passe (min. {{min}})',
   showPassword: 'Afficher le mot de passe',
   hidePassword: 'Masquer le mot de passe',
   requestCode: 'Plutôt un code par e-mail',

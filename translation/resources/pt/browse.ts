@@ -69,7 +69,7 @@ export const map = {
 
 export const search = {
   title: 'Buscar',
-  field: 'Notas, picos ou pranchas',
+  field: 'Nota, pico ou prancha',
   spot: 'Pico',
   board: 'Prancha',
   stars: 'Estrelas',
