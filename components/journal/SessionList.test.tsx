@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor, within} from '@testing-library/react-native';
 
 import type {SurfSession} from '../../models/session';
 import type {Database} from '../../services/database/database';
@@ -64,4 +64,18 @@ it('renders only the card of a new session', async () => {
   await screen.findByLabelText('1 star');
 
   expect(getRenderedSessionIds()).toEqual(new Set([id]));
+});
+
+it("shows a session's spot, wave height, date and stars on its card", async () => {
+  await act(() =>
+    logSession(database, {
+      startAt: '2026-03-04T15:00:00Z',
+      stars: 2,
+      waveHeightFt: 3.5,
+    }),
+  );
+
+  const card = await screen.findByRole('button', {name: /Mar 4/});
+  expect(card).toHaveTextContent(/Steamer Lane.*3\.5.*ft.*Mar 4.*7:00/);
+  expect(within(card).getByLabelText(/^2 stars/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import {MINUTE_MS} from '../../models/localTime';
 
 /** Returns the date whose UTC fields are the local time of `date` at `utcOffsetMin`. */
 export function addUtcOffset(date: Date, utcOffsetMin: number): Date {

@@ -5,7 +5,7 @@ import type {Database, Transaction} from '../database/database';
 import {releaseEntries} from '../database/outbox';
 import {getSyncState, updateSyncState} from '../database/syncState';
 import {applyChanges} from './applyChanges';
-import {enqueueEverything} from './resend';
+import {enqueueAllRecords} from './resend';
 
 /** Commits `page` with its cursor, and returns whether another page follows. */
 async function commitPage(
@@ -15,7 +15,7 @@ async function commitPage(
   const {cursor, syncEpoch, hasCompletedFirstDownload} =
     await getSyncState(transaction);
   if (page.syncEpoch !== syncEpoch) {
-    await enqueueEverything(transaction);
+    await enqueueAllRecords(transaction);
     await updateSyncState(transaction, {syncEpoch: page.syncEpoch, cursor: 0});
     // The page followed a cursor that has no meaning in this epoch.
     if (cursor !== 0) {

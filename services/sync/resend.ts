@@ -5,7 +5,7 @@ import {boards, media, sessions, spots, tombstones} from '../database/schema';
 import type {SyncedEntity, TombstonedEntity} from '../database/schema';
 
 /** Queues every row, tombstone and held file, for a server that may have lost them. */
-export async function enqueueEverything(
+export async function enqueueAllRecords(
   transaction: Transaction,
 ): Promise<void> {
   const {orm} = transaction;
