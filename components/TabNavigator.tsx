@@ -7,7 +7,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Images from 'lucide-react-native/icons/images';
 import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
-import {createElement, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -15,6 +15,7 @@ import {useTheme} from '../stylesheets/ThemeContext';
 import {fonts} from '../stylesheets/tokens';
 import {CalendarScreen} from './calendar';
 import {GalleryScreen} from './gallery';
+import type {IconComponent} from './generic/icons';
 import {JournalScreen} from './journal';
 import {MapScreen} from './map';
 import type {TabParamList} from './routes';
@@ -31,6 +32,12 @@ const TABS = {
   Settings: {titleKey: 'tabs.settings', Icon: Settings},
 } as const;
 
+function createIconRenderer(
+  Icon: IconComponent,
+): BottomTabNavigationOptions['tabBarIcon'] {
+  return ({color}) => <Icon size={23} color={color} />;
+}
+
 export function TabNavigator(): ReactElement {
   const {t} = useTranslation();
   const theme = useTheme();
@@ -45,7 +52,7 @@ export function TabNavigator(): ReactElement {
     return {
       title: t(titleKey),
       headerShown: false,
-      tabBarIcon: ({color}) => createElement(Icon, {size: 23, color}),
+      tabBarIcon: createIconRenderer(Icon),
       // Five labels leave no room to grow. iOS shows a large one on a long press.
       tabBarAllowFontScaling: false,
       tabBarLabelPosition: 'below-icon',

@@ -1,15 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {contentColumn, sizes, spacing} from '../../stylesheets/tokens';
-import {AppText} from '../generic/AppText';
 import {Button} from '../generic/Button';
 import {IconButton} from '../generic/IconButton';
-import {Tappable} from '../generic/Tappable';
 import type {EditorState} from './useEditorState';
 
 interface EditorHeaderProps {
@@ -29,12 +28,14 @@ export function EditorHeader({
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <Tappable
-        disabled={isSaving}
-        onPress={() => navigation.goBack()}
-        style={styles.cancel}>
-        <AppText variant="bodyMedium">{t('common.cancel')}</AppText>
-      </Tappable>
+      <View style={styles.cancel}>
+        <IconButton
+          icon={X}
+          label={t('common.cancel')}
+          isDisabled={isSaving}
+          onPress={() => navigation.goBack()}
+        />
+      </View>
       <View style={styles.history}>
         <IconButton
           icon={Undo}
@@ -60,7 +61,7 @@ export function EditorHeader({
   );
 }
 
-const SIDE_WIDTH = 80;
+const SIDE_WIDTH = 72;
 
 const styles = StyleSheet.create({
   header: {
@@ -71,11 +72,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingVertical: spacing.sm,
   },
-  cancel: {
-    minWidth: SIDE_WIDTH,
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-  },
+  cancel: {minWidth: SIDE_WIDTH},
   history: {flexDirection: 'row', gap: spacing.sm},
   save: {
     minWidth: SIDE_WIDTH,

@@ -8,6 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import {contentColumn, sizes, spacing} from '../../stylesheets/tokens';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {isLongName} from './isLongName';
 
 interface StackHeaderProps {
   title: string;
@@ -33,8 +34,8 @@ export function StackHeader({
       />
       <AppText
         role="heading"
-        variant="heading"
-        numberOfLines={2}
+        variant={isLongName(title) ? 'secondaryBold' : 'heading'}
+        maxFontSizeMultiplier={1.4}
         isCentered
         style={styles.title}>
         {title}

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type {ReactElement} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
@@ -50,12 +51,16 @@ const toastConfig: ToastConfig = {
   error: ({text1}) => <ToastMessage icon={CircleAlert} message={text1} />,
 };
 
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
+
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // Below the header, so that a toast never covers its buttons.
   return (
     <Toast
       config={toastConfig}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       topOffset={insets.top + sizes.touchTarget + spacing.xl}
     />
   );

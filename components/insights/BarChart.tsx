@@ -72,15 +72,16 @@ export function BarChart({
       <View style={styles.row}>{bars.map(renderBar)}</View>
       <View aria-hidden style={styles.row}>
         {bars.map(bar => (
-          <AppText
-            key={bar.name}
-            variant="caption"
-            color="textMuted"
-            isCentered
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles.axisLabel}>
-            {bar.axisLabel}
-          </AppText>
+          <View key={bar.name} style={styles.axisCell}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              isCentered
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.axisLabel}>
+              {bar.axisLabel}
+            </AppText>
+          </View>
         ))}
       </View>
     </View>
@@ -95,5 +96,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-  axisLabel: {flex: 1, paddingTop: spacing.xs},
+  axisCell: {flex: 1, paddingTop: spacing.xs},
+  // Where only every second bar has a label, it can be wider than its bar.
+  axisLabel: {marginHorizontal: -spacing.md},
 });

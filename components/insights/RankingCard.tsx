@@ -9,11 +9,13 @@ import {sizes, spacing} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
 import {Tappable} from '../generic/Tappable';
 import {TextButton} from '../generic/TextButton';
+import {useFontScale} from '../generic/useFontScale';
 import {useFormatter} from '../generic/useFormatter';
 import type {OpenSessions} from './sessionLink';
 import {TitledCard} from './TitledCard';
 
 const COLLAPSED_ROW_COUNT = 5;
+const MIN_NAME_WIDTH = 96;
 const BAR_HEIGHT = 10;
 const MIN_BAR_PERCENT = 7;
 
@@ -34,6 +36,7 @@ export function RankingCard({
   const {t} = useTranslation();
   const theme = useTheme();
   const {formatNumber} = useFormatter();
+  const minNameWidth = MIN_NAME_WIDTH * useFontScale();
   const [isExpanded, setIsExpanded] = useState(false);
   if (groups.length === 0) {
     return null;
@@ -54,7 +57,9 @@ export function RankingCard({
         aria-label={t('insights.itemWithSessions', {name, count: sessionCount})}
         onPress={() => onOpen({name, filter: {[filterField]: id}})}
         style={styles.row}>
-        <AppText variant="secondaryMedium" style={styles.name}>
+        <AppText
+          variant="secondaryMedium"
+          style={[styles.name, {minWidth: minNameWidth}]}>
           {name}
         </AppText>
         <View style={styles.bar}>

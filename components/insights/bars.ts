@@ -9,7 +9,7 @@ import type {Bucket} from '../../models/insights';
 import type {Formatter} from '../generic/formatter';
 import type {Bar} from './sessionLink';
 
-const MAX_HOUR_LABEL_COUNT = 7;
+const MAX_HOUR_LABEL_COUNT = 5;
 
 export function createMonthBars(
   monthCounts: readonly number[],

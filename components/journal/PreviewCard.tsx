@@ -8,6 +8,7 @@ import {useTheme} from '../../stylesheets/ThemeContext';
 import {radius, spacing} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
+import {isLongName} from '../generic/isLongName';
 import {SeaIllustration} from '../generic/SeaIllustration';
 import {StarRating} from '../generic/StarRating';
 import {Tappable} from '../generic/Tappable';
@@ -57,7 +58,9 @@ export function PreviewCard({
               {label}
             </AppText>
           )}
-          <AppText variant="heading">{title}</AppText>
+          <AppText variant={isLongName(title) ? 'bodyBold' : 'heading'}>
+            {title}
+          </AppText>
           <View style={styles.details}>
             <AppText
               variant="secondary"

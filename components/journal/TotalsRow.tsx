@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {SessionTotals} from '../../services/database/sessionList';
 import {spacing} from '../../stylesheets/tokens';
 import {Figure} from '../generic/Figure';
 import {useFormatter} from '../generic/useFormatter';
-
-const MIN_REGULAR_WIDTH = 360;
+import {useIsNarrow} from '../generic/useIsNarrow';
 
 interface TotalsRowProps {
   totals: SessionTotals;
@@ -26,7 +25,7 @@ export function TotalsRow({
   const {t} = useTranslation();
   const {formatNumber, formatHours} = useFormatter();
   const {sessionCount, totalDurationMin, spotCount, averageStars} = totals;
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrow();
   const hours = formatHours(totalDurationMin);
   return (
     <View testID="totals" style={[styles.row, isNarrow && styles.narrow]}>
@@ -65,5 +64,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.xl,
     rowGap: spacing.sm,
   },
-  narrow: {columnGap: spacing.md},
+  narrow: {columnGap: spacing.lg},
 });

@@ -9,6 +9,7 @@ import {SessionBoardCard} from '../boards/SessionBoardCard';
 import {useAccount} from '../generic/AccountContext';
 import {AppText} from '../generic/AppText';
 import {joinDetails} from '../generic/formatter';
+import {isLongName} from '../generic/isLongName';
 import {StarRating} from '../generic/StarRating';
 import {useFormatter} from '../generic/useFormatter';
 import {useSaveAction} from '../generic/useSaveAction';
@@ -16,9 +17,6 @@ import {ConditionsPanel} from './conditions/ConditionsPanel';
 import {useStoredLookupStatus} from './conditions/useStoredLookupStatus';
 import {NoteConflicts} from './NoteConflicts';
 import {WaveHeightFigure} from './WaveHeightFigure';
-
-/** A longer spot name takes smaller type, so that the conditions stay in view. */
-const MAX_TITLE_LENGTH = 24;
 
 /** Everything in Session Detail below the picture. */
 export function SessionFacts({detail}: {detail: SessionDetail}): ReactElement {
@@ -36,7 +34,7 @@ export function SessionFacts({detail}: {detail: SessionDetail}): ReactElement {
         <View style={styles.row}>
           <AppText
             role="heading"
-            variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            variant={isLongName(name) ? 'heading' : 'title'}
             style={styles.name}>
             {name}
           </AppText>

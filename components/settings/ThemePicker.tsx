@@ -5,12 +5,13 @@ import {StyleSheet, View} from 'react-native';
 import {THEME_IDS, type ThemeId} from '../../models/preferences';
 import {createThemedStyles} from '../../stylesheets/ThemeContext';
 import {overlayColors, themes} from '../../stylesheets/themes';
-import {radius, spacing} from '../../stylesheets/tokens';
+import {fonts, radius, spacing} from '../../stylesheets/tokens';
 import {AppText} from '../generic/AppText';
 import {Card} from '../generic/Card';
 import {useDeviceServices} from '../generic/DeviceServicesContext';
 import {SectionLabel} from '../generic/SectionLabel';
 import {Tappable} from '../generic/Tappable';
+import {useIsNarrow} from '../generic/useIsNarrow';
 
 interface ThemePickerProps {
   value: ThemeId;
@@ -20,6 +21,7 @@ interface ThemePickerProps {
 export function ThemePicker({value, onChange}: ThemePickerProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const {GradientView} = useDeviceServices();
   return (
     <Card style={styles.card}>
@@ -52,12 +54,13 @@ export function ThemePicker({value, onChange}: ThemePickerProps): ReactElement {
                 </View>
               </View>
               <AppText
-                variant={isSelected ? 'secondaryBold' : 'secondary'}
+                variant={isNarrow ? 'caption' : 'secondary'}
                 color={isSelected ? 'text' : 'textMuted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
-                isCentered>
+                maxFontSizeMultiplier={1.2}
+                isCentered
+                style={isSelected && styles.selectedName}>
                 {t(`settings.themes.${themeId}`)}
               </AppText>
             </Tappable>
@@ -73,17 +76,18 @@ const useStyles = createThemedStyles(theme =>
     card: {gap: spacing.sm},
     options: {
       flexDirection: 'row',
-      gap: spacing.xs,
-      marginHorizontal: -spacing.xs,
+      marginHorizontal: -spacing.sm,
     },
     option: {flex: 1, gap: 2},
     ring: {
+      marginHorizontal: 2,
       padding: 2,
       borderRadius: radius.input + 4,
       borderWidth: 2,
       borderColor: overlayColors.transparent,
     },
     selectedRing: {borderColor: theme.accent},
+    selectedName: {fontFamily: fonts.bold},
     swatch: {
       height: 72,
       alignItems: 'center',

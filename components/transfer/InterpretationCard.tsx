@@ -132,7 +132,12 @@ const useStyles = createThemedStyles(theme =>
       borderTopWidth: 1,
       borderColor: theme.border,
     },
-    conversion: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    conversion: {
+      flexWrap: 'wrap',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
     source: {flexShrink: 1},
   }),
 );

@@ -8,7 +8,11 @@ export function createFontScaleSetter(): (fontScale: number) => void {
     Object.assign(window, {fontScale: currentFontScale}),
   );
   return fontScale => {
-    currentFontScale = fontScale;
-    visualViewport?.dispatchEvent(new Event('resize'));
+    if (fontScale !== currentFontScale) {
+      currentFontScale = fontScale;
+      // A resize is reported only if the stored values differ from the browser's.
+      Object.assign(Dimensions.get('window'), {fontScale: 0});
+      visualViewport?.dispatchEvent(new Event('resize'));
+    }
   };
 }

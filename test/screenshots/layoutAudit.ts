@@ -96,7 +96,10 @@ export function findLayoutProblems(): string[] {
   function isPlaceholderTruncated(input: HTMLInputElement): boolean {
     const context = document.createElement('canvas').getContext('2d')!;
     context.font = getComputedStyle(input).font;
-    return context.measureText(input.placeholder).width > input.clientWidth;
+    return (
+      input.value === '' &&
+      context.measureText(input.placeholder).width > input.clientWidth
+    );
   }
 
   function auditControl(control: Element): void {
@@ -132,7 +135,9 @@ export function findLayoutProblems(): string[] {
     }
   }
   [...document.querySelectorAll(CONTROLS)]
-    .filter(isShown)
+    .filter(
+      control => isShown(control) && !control.closest('[aria-hidden=true]'),
+    )
     .forEach(auditControl);
   return [...problems];
 }

@@ -79,6 +79,14 @@ export function resetText(): void {
   document.getElementById('font-scale')?.remove();
 }
 
+/** Centers `element`, unless it is already clear of the header and the footer. */
+export function revealElement(element: Element): void {
+  const {top} = element.getBoundingClientRect();
+  if (top < innerHeight * 0.15 || top > innerHeight * 0.75) {
+    element.scrollIntoView({block: 'center'});
+  }
+}
+
 /** Resolves once the DOM has stopped changing, or after a timeout if it never does. */
 export function waitUntilSettled(): Promise<void> {
   const QUIET_PERIOD_MS = 200;

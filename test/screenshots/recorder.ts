@@ -8,6 +8,7 @@ import {
   enlargeText,
   installPropReader,
   resetText,
+  revealElement,
   waitUntilSettled,
 } from './pageScripts';
 import {BASE_VARIANT, getSelectedVariants, type Variant} from './variants';
@@ -69,9 +70,7 @@ export async function createRecorder(
       for (const {variant, directory, firstFileByProblem} of outputs) {
         await applyVariant(variant);
         if (anchor) {
-          await anchor.evaluate(element =>
-            element.scrollIntoView({block: 'center'}),
-          );
+          await anchor.evaluate(revealElement);
           await page.evaluate(waitUntilSettled);
         }
         await page.screenshot({path: path.join(directory, fileName)});

@@ -8,6 +8,7 @@ import {useTheme} from '../../../stylesheets/ThemeContext';
 import {sizes, spacing} from '../../../stylesheets/tokens';
 import {AppText} from '../../generic/AppText';
 import {joinDetails} from '../../generic/formatter';
+import {isLongName} from '../../generic/isLongName';
 import {Tappable} from '../../generic/Tappable';
 import {useFormatter} from '../../generic/useFormatter';
 
@@ -26,17 +27,18 @@ export function SessionLink({
   const {t} = useTranslation();
   const theme = useTheme();
   const {formatDay, formatTime} = useFormatter();
+  const spotName = session.spotName ?? t('session.unknownSpot');
   const start = joinDetails([formatDay(session), formatTime(session)]);
   return (
     <Tappable
       aria-label={t('viewer.openSession', {
-        details: joinDetails([session.spotName, start]),
+        details: joinDetails([spotName, start]),
       })}
       onPress={onPress}
       style={styles.link}>
       <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={1}>
-          {session.spotName}
+        <AppText variant={isLongName(spotName) ? 'bodyBold' : 'heading'}>
+          {spotName}
         </AppText>
         <AppText variant="secondary">{start}</AppText>
       </View>
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.xs,
   },
   text: {flex: 1},
 });

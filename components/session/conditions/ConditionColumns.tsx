@@ -89,17 +89,19 @@ export function ConditionColumns({
                   –
                 </AppText>
               )}
-              <View style={styles.detail}>
-                <FirstLineSlot variant="secondary">
-                  <DetailIcon source={source} values={values} />
-                </FirstLineSlot>
-                <AppText
-                  variant="secondary"
-                  color="chart"
-                  style={styles.detailText}>
-                  {detail}
-                </AppText>
-              </View>
+              {detail !== '' && (
+                <View style={styles.detail}>
+                  <FirstLineSlot variant="secondary">
+                    <DetailIcon source={source} values={values} />
+                  </FirstLineSlot>
+                  <AppText
+                    variant="secondary"
+                    color="chart"
+                    style={styles.detailText}>
+                    {detail}
+                  </AppText>
+                </View>
+              )}
             </FadeIn>
           </Tappable>
         );
@@ -109,7 +111,7 @@ export function ConditionColumns({
 }
 
 const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   column: {flexGrow: 1},
   detail: {flexDirection: 'row', gap: 3},
   detailText: {flexShrink: 1},

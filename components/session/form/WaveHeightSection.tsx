@@ -26,8 +26,15 @@ import {useFormatter} from '../../generic/useFormatter';
 import {useNumberCodecs} from '../../generic/useNumberCodecs';
 import {useNumberText} from '../../generic/useNumberText';
 
-const DIGIT_WIDTH = 16;
+const DIGIT_WIDTH = 17;
+const SEPARATOR_WIDTH = 7;
 const INPUT_HIT_SLOP = {left: spacing.md, right: spacing.lg};
+
+/** The field is as wide as its text, so that the unit follows the number. */
+function estimateTextWidth(text: string): number {
+  const digitCount = text.replace(/[.,]/, '').length;
+  return Math.max(1, digitCount) * DIGIT_WIDTH + SEPARATOR_WIDTH;
+}
 
 export function WaveHeightSection(): ReactElement {
   const {t} = useTranslation();
@@ -47,9 +54,6 @@ export function WaveHeightSection(): ReactElement {
   const isSet = field.value !== null;
   const heightFt =
     field.value === null || Number.isNaN(field.value) ? 0 : field.value;
-  // The field is as wide as its text, so that the unit follows the number.
-  const inputWidth =
-    Math.max(1, textProps.value.length) * DIGIT_WIDTH + spacing.xs;
   const stopsFt = getStopsFt(heightUnit);
   const unit = t(`units.${heightUnit}`);
   const {min, max} = getWaveHeightRange(heightUnit);
@@ -93,7 +97,7 @@ export function WaveHeightSection(): ReactElement {
               hitSlop={INPUT_HIT_SLOP}
               style={[
                 styles.input,
-                {width: inputWidth},
+                {width: estimateTextWidth(textProps.value)},
                 fieldState.invalid && styles.invalid,
               ]}
               {...textProps}
@@ -149,7 +153,7 @@ const useStyles = createThemedStyles(theme =>
       flexDirection: 'row',
       alignItems: 'baseline',
       justifyContent: 'center',
-      minWidth: 76,
+      minWidth: 72,
     },
     input: {
       height: sizes.touchTarget,

@@ -9,6 +9,8 @@ test('empty', async ({app, captureState, confirmedAccount, device, page}) => {
   await captureState('journal');
   await app.openTab('tabs.calendar');
   await captureState('calendar');
+  await app.pressButton('common.today');
+  await captureState('calendar-day', app.getText('calendar.emptyDayTitle'));
   await app.pressButton('calendar.nextMonth');
   await captureState('calendar-future', app.getText('calendar.futureTitle'));
   await app.openTab('tabs.gallery');
@@ -32,10 +34,9 @@ test('journal', async ({app, captureState, demoAccount, device, page}) => {
   await app.getText('sync.downloadingTitle').waitFor({state: 'hidden'});
   await captureState('journal');
   await app.pressButton('journal.insights');
-  await captureState('insights');
-  await captureState('insights-best', app.getText('insights.topSpots'));
-  await captureState('insights-charts', app.getText('insights.byHour'));
+  await captureState('insights', app.getText('insights.byMonth'));
   await captureState('insights-records', app.getText('insights.records'));
+  await captureState('insights-charts', app.getText('insights.byHour'));
   await app.pressButton('common.back');
   await app.pressButton('journal.search');
   await app.getField('search.field').fill('glass');
@@ -90,12 +91,17 @@ test('long-names', async ({
     durationMin: 135,
     waveHeightFt: 12.5,
     manualWindKn: 14,
+    noteVersions: [
+      {text: 'Written on the tablet.', timestamp: '001727307600000:tablet'},
+      {text: 'Written on the phone.', timestamp: '001727307700000:phone'},
+    ],
   });
   await device.launchAppAs(confirmedAccount);
   await getSessionCards(page).waitFor();
   await captureState('journal');
   await getSessionCards(page).click();
   await captureState('session');
+  await captureState('note-conflict', app.getText('session.otherNotesTitle'));
   await app.pressButton('session.share');
   await page.getByRole('switch').click();
   await captureState('share');

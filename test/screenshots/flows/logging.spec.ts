@@ -2,7 +2,7 @@ import {importSampleForecast} from '../../e2e/harness';
 import {postSpot, STEAMER_LANE} from '../../e2e/apiSteps';
 import {getConditionsPanel} from '../../e2e/sessionSteps';
 import {LONG_SPOT_NAME, test} from '../fixtures';
-import {attachFiles, chooseSpot, chooseStars} from '../steps';
+import {attachFiles, chooseSpot, chooseStars, stallRequests} from '../steps';
 
 test.describe(() => {
   test.use({deviceSettings: {position: STEAMER_LANE}});
@@ -89,6 +89,10 @@ test.describe(() => {
     await app.pressButton('common.back');
     await app.getField('session.waveHeight').fill('3');
     await chooseStars(page, app, 3);
+    await stallRequests(page, '**/api/conditions?*');
+    await chooseSpot(page, app, 'Zarautz');
+    await captureState('fetching', app.getText('conditions.swell'));
+    await page.unrouteAll();
     device.setApiReachable(false);
     await chooseSpot(page, app, 'Mundaka');
     await captureState('server-down', app.getText('conditions.swell'));

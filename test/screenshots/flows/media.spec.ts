@@ -104,7 +104,7 @@ test('editor', async ({
   await app
     .getButton('editor.stickerLabel')
     .dragTo(page.getByTestId('editor-canvas'), {
-      targetPosition: {x: 80, y: 70},
+      targetPosition: {x: 80, y: 190},
       steps: 8,
     });
   await captureState('sticker');

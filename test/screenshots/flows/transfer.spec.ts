@@ -1,5 +1,5 @@
 import {test} from '../fixtures';
-import {chooseStars} from '../steps';
+import {chooseStars, stallRequests} from '../steps';
 
 const UNTIDY_LOGBOOK = `Date,Spot,Size,Rating,Duration,Board,Wind,Who with
 03/04/2021,Long Beach,3-4 ft,7,1.5,Twin fish,10,Sam
@@ -26,6 +26,11 @@ test('transfer', async ({
   await app.openTab('tabs.settings');
   await app.pressRow('transfer.title');
   await captureState('empty');
+  await stallRequests(page, '**/api/account/export');
+  await app.pressRow('transfer.zipTitle');
+  await captureState('exporting', app.getText('transfer.preparing'));
+  await app.pressButton('common.cancel');
+  await page.unrouteAll();
   await app.pressButton('transfer.importAction');
   await captureState('file');
   await app.chooseFiles(
