@@ -1,4 +1,4 @@
-import {desc, eq, inArray, min} from 'drizzle-orm';
+import {desc, eq, inArray, min, sql} from 'drizzle-orm';
 import {getYear} from '../../models/calendar';
 import type {StartTime} from '../../models/localTime';
 import {selectCoverMedia, selectVisibleMedia} from '../../models/media';
@@ -28,26 +28,28 @@ export async function getOnThisDay(
     {length: getYear(today) - firstYear},
     (_, index) => `${firstYear + index}${today.slice('YYYY'.length)}`,
   );
-  const matches = await database.orm
+  const [match] = await database.orm
     .select({
       id: sessions.id,
       startAt: sessions.startAt,
       utcOffsetMin: sessions.utcOffsetMin,
       stars: sessions.stars,
       spotName: spots.name,
+      sessionCount: sql<number>`count(*) over ()`,
     })
     .from(sessions)
     .leftJoin(spots, eq(spots.id, sessions.spotId))
     .where(inArray(sessions.localDate, dates))
-    .orderBy(desc(sessions.stars), desc(sessions.startAt));
-  const featured = matches.at(0);
-  if (!featured) {
+    .orderBy(desc(sessions.stars), desc(sessions.startAt))
+    .limit(1);
+  if (!match) {
     return null;
   }
+  const {sessionCount, ...featured} = match;
   const mediaItems = await listSessionMedia(database, featured.id);
   return {
     featured,
     coverMedia: selectCoverMedia(selectVisibleMedia(mediaItems)),
-    sessionCount: matches.length,
+    sessionCount,
   };
 }
