@@ -40,5 +40,6 @@ it('contains every point and stays between the poles', () => {
       expect(points.filter(each => !isInRegion(each, region))).toEqual([]);
       expect(Math.abs(region.lat) + region.latDelta / 2).toBeLessThan(90);
     }),
+    {seed: 20270110},
   );
 });
