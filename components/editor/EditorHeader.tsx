@@ -28,14 +28,12 @@ export function EditorHeader({
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <View style={styles.cancel}>
-        <IconButton
-          icon={X}
-          label={t('common.cancel')}
-          isDisabled={isSaving}
-          onPress={() => navigation.goBack()}
-        />
-      </View>
+      <IconButton
+        icon={X}
+        label={t('common.cancel')}
+        isDisabled={isSaving}
+        onPress={() => navigation.goBack()}
+      />
       <View style={styles.history}>
         <IconButton
           icon={Undo}
@@ -61,8 +59,6 @@ export function EditorHeader({
   );
 }
 
-const SIDE_WIDTH = 72;
-
 const styles = StyleSheet.create({
   header: {
     ...contentColumn,
@@ -72,10 +68,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingVertical: spacing.sm,
   },
-  cancel: {minWidth: SIDE_WIDTH},
   history: {flexDirection: 'row', gap: spacing.sm},
   save: {
-    minWidth: SIDE_WIDTH,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
   },

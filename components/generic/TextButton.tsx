@@ -46,6 +46,7 @@ export function TextButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touchTarget,
+    maxWidth: '100%',
     paddingVertical: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',

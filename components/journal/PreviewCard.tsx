@@ -58,7 +58,9 @@ export function PreviewCard({
               {label}
             </AppText>
           )}
-          <AppText variant={isLongName(title) ? 'bodyBold' : 'heading'}>
+          <AppText
+            variant={isLongName(title) ? 'bodyBold' : 'heading'}
+            maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
           <View style={styles.details}>

@@ -42,7 +42,14 @@ function SizedPager({
   }, [index]);
 
   // The library's onChangeIndex is delayed, and skips a return to the previous page.
-  function handleScroll({contentOffset}: NativeScrollEvent): void {
+  function handleScroll({
+    contentOffset,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    // A rotation resizes the list before its pages, which shifts the offset.
+    if (Math.abs(layoutMeasurement.width - size.width) > 1) {
+      return;
+    }
     const nearestIndex = Math.round(contentOffset.x / size.width);
     if (nearestIndex !== scrolledIndex.current && nearestIndex in keys) {
       scrolledIndex.current = nearestIndex;

@@ -46,10 +46,12 @@ export function NoteConflicts({session}: {session: SurfSession}): ReactElement {
             )}
             <TextButton
               label={t('session.useOtherNotes')}
+              color="text"
               onPress={() => resolveConflict(otherText, otherText)}
             />
             <TextButton
               label={t('session.keepCurrentNotes')}
+              color="danger"
               onPress={() => resolveConflict(otherText, session.notes)}
             />
           </Notice>

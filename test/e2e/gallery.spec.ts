@@ -120,6 +120,21 @@ test.describe('with two photos and a video', () => {
       .toBeGreaterThan(0);
   });
 
+  test('the viewer keeps its item when the screen is rotated', async ({
+    page,
+  }) => {
+    await openViewer(page, 1);
+    await swipeLeft(page);
+    await expectText(page, '3 / 3');
+
+    await page.setViewportSize({width: 844, height: 390});
+
+    await expect
+      .poll(() => page.locator('video').boundingBox())
+      .toMatchObject({x: 0, width: 844});
+    await expectText(page, '3 / 3');
+  });
+
   test('a pinch zooms in, and the button zooms out again', async ({page}) => {
     const picture = await openViewer(page, 0);
     const {x, y} = CENTER;

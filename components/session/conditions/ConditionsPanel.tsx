@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
   },
   header: {marginVertical: -spacing.md},
   title: {flex: 1, paddingVertical: 14},
-  manualRow: {flexWrap: 'wrap'},
+  manualRow: {flexWrap: 'wrap', marginBottom: -spacing.sm},
 });

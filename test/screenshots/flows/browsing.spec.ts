@@ -68,6 +68,7 @@ test('journal', async ({app, captureState, demoAccount, device, page}) => {
     await pin.waitFor({timeout: 1000});
   }).toPass({timeout: 30_000});
   await pin.click();
+  await page.getByTestId('spot-callout').waitFor();
   await captureState('map-callout');
   await page.getByTestId('spot-callout').click();
   await captureState('spot-sessions');
@@ -115,6 +116,7 @@ test('long-names', async ({
   await captureState('map-offline');
   await device.setOnline(true);
   await app.pressButton('map.pin_one');
+  await page.getByTestId('spot-callout').waitFor();
   await captureState('map-callout');
   await app.openTab('tabs.journal');
   await app.pressButton('journal.insights');

@@ -1,4 +1,4 @@
-import {importSampleForecast} from '../../e2e/harness';
+import {expect, importSampleForecast} from '../../e2e/harness';
 import {postSpot, STEAMER_LANE} from '../../e2e/apiSteps';
 import {getConditionsPanel} from '../../e2e/sessionSteps';
 import {LONG_SPOT_NAME, test} from '../fixtures';
@@ -49,6 +49,9 @@ test.describe(() => {
     await captureState('form-details', app.getText('media.add'));
     await app.pressButton('session.save');
     await app.getButton('common.edit').waitFor();
+    await expect(
+      page.getByRole('img', {name: app.t('media.uploadWaiting')}),
+    ).toBeHidden();
     await captureState('session');
     await app.pressButton('session.share');
     await captureState('share-story');

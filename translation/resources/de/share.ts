@@ -13,7 +13,7 @@ export const share = {
   waves: 'Wellen',
   duration: 'Im Wasser',
   share: 'Teilen',
-  saveImage: 'Bild speichern',
+  saveImage: 'Speichern',
   saved: 'In deinen Fotos gespeichert',
   failed:
     'Die Karte ließ sich nicht erstellen. Prüfe, ob dein Handy noch Platz hat, und versuch es nochmal.',

@@ -13,7 +13,7 @@ export const share = {
   waves: 'Olas',
   duration: 'En el agua',
   share: 'Compartir',
-  saveImage: 'Guardar imagen',
+  saveImage: 'Guardar',
   saved: 'Guardada en tus fotos',
   failed:
     'No se pudo crear la tarjeta. Comprueba que tu teléfono tiene espacio libre y vuelve a intentarlo.',

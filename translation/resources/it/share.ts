@@ -13,7 +13,7 @@ export const share = {
   waves: 'Onde',
   duration: 'In acqua',
   share: 'Condividi',
-  saveImage: 'Salva immagine',
+  saveImage: 'Salva',
   saved: 'Salvata nelle tue foto',
   failed:
     'Impossibile creare la card. Controlla che ci sia spazio sul telefono e riprova.',

@@ -13,7 +13,7 @@ export const share = {
   waves: 'Ondas',
   duration: 'Na água',
   share: 'Compartilhar',
-  saveImage: 'Salvar imagem',
+  saveImage: 'Salvar',
   saved: 'Salva nas suas fotos',
   failed:
     'Não deu para criar o cartão. Veja se o telefone tem espaço livre e tente de novo.',
