@@ -9,7 +9,7 @@ export const common = {
   save: 'Guardar',
   edit: 'Editar',
   delete: 'Eliminar',
-  retry: 'Reintentar',
+  retry: 'Repetir',
   today: 'Hoy',
   yesterday: 'Ayer',
   openSettings: 'Abrir ajustes',

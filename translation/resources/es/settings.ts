@@ -60,7 +60,7 @@ export const sync = {
   failedUploadsTitle_one: '{{count, number}} foto o vídeo sin subir',
   failedUploadsTitle_many: '{{count, number}} de fotos o vídeos sin subir',
   failedUploadsTitle_other: '{{count, number}} fotos o vídeos sin subir',
-  failedUploadsMessage: 'Busca Reintentar en tu galería.',
+  failedUploadsMessage: 'Busca Repetir en tu galería.',
   openGallery: 'Abrir Galería',
   review: 'Revisar',
   syncNow: 'Probar ahora',
