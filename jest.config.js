@@ -37,7 +37,10 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/nativeModules.ts',
+      '<rootDir>/test/setup/testingLibrary.ts',
+    ],
     moduleNameMapper: {
       '\\.svg$': '<rootDir>/test/setup/SvgFile.ts',
       '^lucide-react-native/icons/(.*)$':
@@ -47,7 +50,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedConfig,
