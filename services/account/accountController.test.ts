@@ -10,6 +10,7 @@ import type {TestApp} from '../../test/support/testApp';
 import {MigrationError} from '../database/errors';
 import {listDraftKeys, saveDraft} from '../database/drafts';
 import {hasSessions} from '../database/sessionList';
+import * as preferenceSync from './preferenceSync';
 import {loadCredentials, saveCredentials} from './storage';
 
 const launchApp = setUpTestApps();
@@ -186,6 +187,24 @@ describe('preferences', () => {
     await app.restart();
 
     expect(app.controller.getState().preferences).toEqual(DEFAULT_PREFERENCES);
+  });
+
+  it('keeps a change that is made while an account response is being applied', async () => {
+    const {resolvePreferences} = preferenceSync;
+    const change = Promise.withResolvers<void>();
+    jest
+      .spyOn(preferenceSync, 'resolvePreferences')
+      .mockImplementationOnce(async (...parameters) => {
+        const stalePreferences = await resolvePreferences(...parameters);
+        app.device.controls.setOnline(false);
+        change.resolve(app.controller.setPreferences({themeId: 'oled'}));
+        return stalePreferences;
+      });
+
+    app.getAccount().sync.syncNow();
+    await change.promise;
+
+    expect(app.controller.getState().preferences.themeId).toBe('oled');
   });
 
   it('shows an unsent change after a kill between its two writes', async () => {

@@ -40,6 +40,8 @@ export function createAccountController(
   const anonymousApi = createApi({apiUrl: device.apiUrl});
   // Opening and closing accounts must not interleave.
   const enqueueTransition = createSerialQueue();
+  // Shown already, but not yet in the unsent list that `resolvePreferences` reads.
+  const pendingChanges = new Set<Partial<Preferences>>();
   let account: OpenAccount | null = null;
 
   function publishState(state: AuthenticationState): void {
@@ -63,7 +65,11 @@ export function createAccountController(
     return account;
   }
 
-  async function applyPreferences(preferences: Preferences): Promise<void> {
+  async function applyPreferences(resolved: Preferences): Promise<void> {
+    const preferences: Preferences = Object.assign(
+      {...resolved},
+      ...pendingChanges,
+    );
     if (!isEqual(preferences, store.getState().preferences)) {
       store.setState({preferences});
       await savePreferences(device.preferenceStorage, preferences);
@@ -183,8 +189,13 @@ export function createAccountController(
       store.setState(({preferences}) => ({
         preferences: {...preferences, ...changes},
       }));
+      pendingChanges.add(changes);
       // The unsent list goes first: `restoreAccount` repairs the stored copy from it.
-      await account?.sendPreferences(changes);
+      try {
+        await account?.sendPreferences(changes);
+      } finally {
+        pendingChanges.delete(changes);
+      }
       await savePreferences(
         device.preferenceStorage,
         store.getState().preferences,
