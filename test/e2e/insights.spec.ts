@@ -89,7 +89,7 @@ test.describe('Insights', () => {
   }
 
   test('opens the session of a record', async ({page}) => {
-    await getButton(page, /^Biggest waves.*Jul 10, 2026 6\sft$/).click();
+    await getButton(page, /^Biggest waves 6\sft .*Jul 10, 2026$/).click();
 
     await expect(getButton(page, 'Edit')).toBeVisible();
   });
