@@ -1,11 +1,11 @@
 """Builds the ZIP as a stream: the JSON waits in temporary files, the media where it is."""
 
-import json
 from collections.abc import Iterable, Iterator
 from datetime import datetime
 from pathlib import Path
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlmodel import Session
 from zipstream import ZipStream
 
@@ -21,7 +21,7 @@ FORMAT_VERSION = 1
 
 
 def format_json(value: JsonObject) -> str:
-    return json.dumps(value, ensure_ascii=False, indent=2)
+    return to_json(value, indent=2).decode()
 
 
 def write_json_array(path: Path, objects: Iterable[JsonObject]) -> None:
