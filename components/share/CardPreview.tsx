@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Media} from '../../models/media';
 import type {PixelSize} from '../../services/device/types';
+import {createThemedStyles} from '../../stylesheets/ThemeContext';
 import {radius} from '../../stylesheets/tokens';
 import {fitInside} from '../gallery/viewer/zoomGeometry';
 import {joinDetails} from '../generic/formatter';
@@ -28,6 +29,7 @@ export function CardPreview({
   ...events
 }: CardPreviewProps): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {title, date, stars, figures} = card.content;
   const cardSize = convertToPoints(card.layout.sizePx);
   const previewSize = fitInside(cardSize, maxSize);
@@ -60,7 +62,16 @@ export function CardPreview({
   );
 }
 
-const styles = StyleSheet.create({
-  centered: {alignItems: 'center', justifyContent: 'center'},
-  frame: {overflow: 'hidden', borderRadius: radius.card},
-});
+const useStyles = createThemedStyles(theme =>
+  StyleSheet.create({
+    centered: {alignItems: 'center', justifyContent: 'center'},
+    // The outline shows where a dark card ends in a dark theme.
+    frame: {
+      overflow: 'hidden',
+      borderRadius: radius.card,
+      outlineWidth: 1,
+      outlineStyle: 'solid',
+      outlineColor: theme.border,
+    },
+  }),
+);

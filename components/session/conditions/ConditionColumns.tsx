@@ -23,9 +23,6 @@ import {
   type ConditionSource,
 } from './useConditionSummaries';
 
-// Three columns fit at 320 pt, and wrap with larger text.
-const MIN_COLUMN_WIDTH = 76;
-
 function FadeIn({children}: {children: ReactNode}): ReactElement {
   const opacity = useSharedValue(0);
   useEffect(() => opacity.set(withTiming(1, {duration: 280})), [opacity]);
@@ -65,9 +62,10 @@ export function ConditionColumns({
 }: ConditionColumnsProps): ReactElement {
   const {t} = useTranslation();
   const summaries = useConditionSummaries(values);
-  const flexBasis = MIN_COLUMN_WIDTH * useFontScale();
+  // Three columns fit at 320 pt, but not with larger text.
+  const flexWrap = useFontScale() > 1 ? 'wrap' : 'nowrap';
   return (
-    <View style={styles.columns}>
+    <View style={[styles.columns, {flexWrap}]}>
       {CONDITION_SOURCES.map(source => {
         const {figure, detail} = summaries[source];
         const title = t(`conditions.${source}`);
@@ -77,7 +75,7 @@ export function ConditionColumns({
             aria-label={`${title}: ${figure?.text ?? t('conditions.missing')} ${detail}`.trim()}
             accessibilityHint={t('conditions.editHint')}
             onPress={() => onSelect(source)}
-            style={[styles.column, {flexBasis}]}>
+            style={styles.column}>
             <AppText variant="secondary" color="textMuted">
               {title}
             </AppText>
@@ -111,8 +109,8 @@ export function ConditionColumns({
 }
 
 const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  column: {flexGrow: 1},
+  columns: {flexDirection: 'row', gap: spacing.sm},
+  column: {flexGrow: 1, flexShrink: 1, minWidth: 76},
   detail: {flexDirection: 'row', gap: 3},
   detailText: {flexShrink: 1},
 });
