@@ -1,4 +1,6 @@
+import {setImmediate} from 'node:timers/promises';
 import {DAY_MS, HOUR_MS} from '../../models/localTime';
+import {getSession} from '../../services/database/sessionList';
 import {countUnsentChanges} from '../../services/sync/status';
 import type {SimulatedDevice} from './device';
 import * as edits from './edits';
@@ -24,6 +26,22 @@ async function syncDevice({
   await device.pull();
 }
 
+/** Edits a session again while its request is in flight. */
+async function editDuringPush(context: StepContext): Promise<void> {
+  const {device} = context;
+  await edits.openForm(context);
+  const {openedSession} = device;
+  await edits.saveForm(context);
+  const push = device.push();
+  // One turn of the event loop lets the push read the row, and is too short for a response.
+  await setImmediate();
+  device.openedSession =
+    openedSession &&
+    ((await getSession(device.database, openedSession.id))?.session ?? null);
+  await edits.saveForm(context);
+  await push;
+}
+
 const WEIGHTED_STEPS: [number, Step][] = [
   [5, edits.addSession],
   [3, edits.openForm],
@@ -35,6 +53,7 @@ const WEIGHTED_STEPS: [number, Step][] = [
   [5, edits.changeBoards],
   [5, edits.changeSpots],
   [10, syncDevice],
+  [4, editDuringPush],
   [3, ({device}) => device.push()],
   [6, ({device}) => device.pull()],
   [1, ({device}) => device.capture()],
