@@ -46,8 +46,6 @@ async function main(): Promise<void> {
   for (const name of SERVICE_NAMES) {
     exitWithProcess(name, await startService(config, name, createLogger(name)));
   }
-  await importSampleForecast(config);
-  const demoLogin = await seedDemoAccount(config);
 
   // Metro passes this address to the phone's bundle (index.js).
   process.env.EXPO_PUBLIC_API_URL ??= config.apiUrl;
@@ -58,6 +56,8 @@ async function main(): Promise<void> {
     metroUrl: metro.url,
     port: PREVIEW_PORT,
   });
+  await importSampleForecast(config);
+  const demoLogin = await seedDemoAccount(config);
   console.log(
     `\nPreview  ${preview.pageUrl}\nAPI      ${config.apiUrl}\nSign in  ${demoLogin}\n`,
   );
