@@ -42,7 +42,7 @@ def get_operation_id(route: APIRoute) -> str:
 
 app = FastAPI(
     title="Glassoff",
-    version="1.0.0",
+    version="0.1.0",
     lifespan=run_lifespan,
     responses=ERROR_RESPONSES,
     generate_unique_id_function=get_operation_id,
