@@ -64,7 +64,7 @@ export async function createFileStorage(): Promise<BrowserFileStorage> {
       uploadFile(getFile(resolveUri(options.path)), options),
     async download(options) {
       const {status, file} = await downloadFile(options);
-      return {status, uri: file && registerFile(file)};
+      return {status, contentType: file?.type, uri: file && registerFile(file)};
     },
   };
 }

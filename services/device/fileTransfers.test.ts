@@ -103,6 +103,16 @@ describe('downloadFile', () => {
     expect(await downloadFile(options)).toEqual({status: 401, uri: null});
   });
 
+  it.each(['Content-Type', 'content-type'])(
+    'reports the type of a %s header',
+    async name => {
+      jest
+        .spyOn(DownloadTask.prototype, 'response', 'get')
+        .mockReturnValue({status: 200, headers: {[name]: 'application/zip'}});
+      expect((await downloadFile(options)).contentType).toBe('application/zip');
+    },
+  );
+
   it.each([null, 200])(
     'rejects with reason network when the connection fails with status %s',
     async status => {

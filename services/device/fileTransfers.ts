@@ -50,7 +50,12 @@ export function downloadFile(
     });
     try {
       await task.downloadAsync();
-      return {status: task.response.status ?? 200, uri: file.uri};
+      const {status, headers} = task.response;
+      // The case of header names varies by platform.
+      const contentType = Object.entries(headers).find(
+        ([name]) => name.toLowerCase() === 'content-type',
+      )?.[1];
+      return {status: status ?? 200, contentType, uri: file.uri};
     } catch (error) {
       deleteTemporaryFile(file.uri);
       // The library rejects an error status in the same way as a lost connection.

@@ -44,6 +44,14 @@ it('stores nothing from an error response', async () => {
   expect(fixture.device.files.listStoredPaths()).toEqual([]);
 });
 
+it("stores nothing from a proxy's page with a success status", async () => {
+  fixture.server.respond = () => ({headers: {'Content-Type': 'text/html'}});
+  await expect(
+    fixture.service.getFileUri(await insertPulledPhoto(), 'file'),
+  ).rejects.toThrow(ApiError);
+  expect(fixture.device.files.listStoredPaths()).toEqual([]);
+});
+
 it('leaves no file when the item is deleted during its download', async () => {
   const photo = await insertPulledPhoto();
   fixture.server.respond = async () => {

@@ -1,5 +1,6 @@
 // Fetches the files that this device lacks, and keeps them for offline use.
 import type {Attachment} from '../../models/mediaDraft';
+import {downloadFromApi} from '../api/downloadFile';
 import {RecordNotFoundError} from '../database/errors';
 import {getMedia} from '../database/media';
 import {setMediaPath} from '../database/mediaFiles';
@@ -42,17 +43,14 @@ async function downloadFile(
   options: FileRequestOptions,
 ): Promise<string> {
   const fileName = getFileName(item, variant);
-  const response = await files.download({
-    ...api.describeRequest(`/media/${item.id}/${variant}`),
-    ...options,
-    fileName,
-    idleTimeoutMs: TRANSFER_IDLE_TIMEOUT_MS,
-  });
-  if (response.uri === null) {
-    throw api.reportFailure(response);
-  }
+  const uri = await downloadFromApi(
+    api,
+    files,
+    `/media/${item.id}/${variant}`,
+    {...options, fileName, idleTimeoutMs: TRANSFER_IDLE_TIMEOUT_MS},
+  );
   const path = `${directory}/${fileName}`;
-  await files.moveToDocuments(response.uri, path);
+  await files.moveToDocuments(uri, path);
   let isRecorded = false;
   try {
     isRecorded = await setMediaPath(

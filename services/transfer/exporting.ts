@@ -2,6 +2,7 @@ import {lightFormat} from 'date-fns/lightFormat';
 import {formatCsvHeader, formatCsvRows} from '../../models/transfer/csvExport';
 import type {DecimalSeparator} from '../../models/transfer/csvExport';
 import type {Api} from '../api/client';
+import {downloadFromApi} from '../api/downloadFile';
 import type {Queryable} from '../database/database';
 import {getSessionTotals, listSessions} from '../database/sessionList';
 import type {SessionCursor} from '../database/sessionList';
@@ -77,15 +78,11 @@ export async function shareZipExport(
   {database, api, device}: ExportContext,
   options: ExportOptions = {},
 ): Promise<void> {
-  const response = await device.files.download({
-    ...api.describeRequest('/account/export'),
+  const uri = await downloadFromApi(api, device.files, '/account/export', {
     ...options,
     fileName: getFileName(database.getNow(), 'zip'),
     idleTimeoutMs: TRANSFER_IDLE_TIMEOUT_MS,
   });
-  if (response.uri === null) {
-    throw api.reportFailure(response);
-  }
-  const file = {uri: response.uri, mimeType: 'application/zip'};
+  const file = {uri, mimeType: 'application/zip'};
   await shareTemporaryFile(device, file, options.signal);
 }

@@ -62,10 +62,11 @@ export function createFakeFileStorage(directory: string): FakeFileStorage {
         options,
       ),
     async download(options) {
-      const {status, body} = await downloadBytes(options);
+      const {status, contentType, body} = await downloadBytes(options);
       const isSuccess = status >= 200 && status < 300;
       return {
         status,
+        contentType,
         uri: isSuccess ? createTemporaryFile(options.fileName, body) : null,
       };
     },

@@ -12,6 +12,7 @@ import type {
 
 interface HttpResponse {
   status: number;
+  contentType?: string;
   body: Buffer;
 }
 
@@ -26,7 +27,11 @@ async function sendRequest(
       .on('error', reject)
       .end(body);
   });
-  return {status: response.statusCode ?? 0, body: await buffer(response)};
+  return {
+    status: response.statusCode ?? 0,
+    contentType: response.headers['content-type'],
+    body: await buffer(response),
+  };
 }
 
 export function uploadBytes(

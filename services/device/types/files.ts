@@ -28,6 +28,8 @@ export interface DownloadOptions extends TransferOptions {
 
 export interface DownloadResponse {
   status: number;
+  /** The Content-Type header of a successful response. */
+  contentType?: string;
   /** A temporary file, or null when `status` is not 2xx. */
   uri: string | null;
 }
