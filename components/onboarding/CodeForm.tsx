@@ -97,10 +97,15 @@ export function CodeForm({
             {t('welcome.resendCountdown', {seconds: countdown.remainingS})}
           </AppText>
         ) : (
-          <TextButton
-            label={t('welcome.resend')}
-            onPress={() => request.runRequest(resendCode)}
-          />
+          <>
+            <AppText variant="secondary" color="textMuted" isCentered>
+              {t('welcome.codeDelayed')}
+            </AppText>
+            <TextButton
+              label={t('welcome.resend')}
+              onPress={() => request.runRequest(resendCode)}
+            />
+          </>
         )}
         <TextButton label={backLabel} color="text" onPress={onBack} />
       </View>

@@ -15,6 +15,8 @@ export const welcome = {
     'Gib den {{length}}-stelligen Code ein, den wir an {{email}} geschickt haben. Er gilt 10 Minuten.',
   resend: 'Neuen Code senden',
   resendCountdown: 'Neuer Code in {{seconds}} s möglich',
+  codeDelayed:
+    'Noch nichts da? Mails können sich verspäten oder im Spam landen.',
   codeResent: 'Ein neuer Code ist unterwegs',
   leaveCode: 'Andere Adresse oder Passwort',
   deletedTitle: 'Dein Konto wurde gelöscht',

@@ -15,6 +15,7 @@ export const welcome = {
     'Enter the {{length}}-digit code that we sent to {{email}}. It works for 10 minutes.',
   resend: 'Send a new code',
   resendCountdown: 'You can ask for a new code in {{seconds}} s',
+  codeDelayed: 'Nothing yet? Mail can be delayed or land in spam.',
   codeResent: 'A new code is on its way',
   leaveCode: 'Use another address or a password',
   deletedTitle: 'Your account was deleted',

@@ -15,6 +15,7 @@ export const welcome = {
     'Escribe el código de {{length}} dígitos que enviamos a {{email}}. Sirve durante 10 minutos.',
   resend: 'Enviar otro código',
   resendCountdown: 'Podrás pedir otro código en {{seconds}} s',
+  codeDelayed: '¿Aún nada? El correo puede tardar o acabar en spam.',
   codeResent: 'Hay un código nuevo en camino',
   leaveCode: 'Usar otro correo o contraseña',
   deletedTitle: 'Tu cuenta se eliminó',

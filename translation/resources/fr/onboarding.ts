@@ -15,6 +15,7 @@ export const welcome = {
     'Saisis le code à {{length}} chiffres envoyé à {{email}}. Il est valable 10 minutes.',
   resend: 'Renvoyer un code',
   resendCountdown: 'Nouveau code possible dans {{seconds}} s',
+  codeDelayed: 'Toujours rien ? L’e-mail peut tarder ou finir dans les spams.',
   codeResent: 'Un nouveau code est en route',
   leaveCode: 'Autre adresse ou mot de passe',
   deletedTitle: 'Ton compte a été supprimé',

@@ -15,6 +15,7 @@ export const welcome = {
     'Inserisci il codice di {{length}} cifre che abbiamo inviato a {{email}}. Vale per 10 minuti.',
   resend: 'Invia un nuovo codice',
   resendCountdown: 'Puoi chiedere un altro codice tra {{seconds}} s',
+  codeDelayed: 'Ancora niente? L’e-mail può tardare o finire nello spam.',
   codeResent: 'Un nuovo codice è in arrivo',
   leaveCode: 'Altro indirizzo o password',
   deletedTitle: 'Il tuo account è stato eliminato',

@@ -15,6 +15,7 @@ export const welcome = {
     'Digite o código de {{length}} dígitos que enviamos para {{email}}. Ele vale por 10 minutos.',
   resend: 'Enviar novo código',
   resendCountdown: 'Você pode pedir outro código em {{seconds}} s',
+  codeDelayed: 'Nada ainda? O e-mail pode atrasar ou cair no spam.',
   codeResent: 'Um novo código está a caminho',
   leaveCode: 'Usar outro e-mail ou senha',
   deletedTitle: 'Sua conta foi excluída',
