@@ -50,6 +50,7 @@ export function MonthCard({
           <AppText
             variant="heading"
             aria-live="polite"
+            maxFontSizeMultiplier={1.3}
             style={styles.monthName}>
             {monthName}
           </AppText>

@@ -7,6 +7,7 @@ import {radius, spacing} from '../../stylesheets/tokens';
 import {AppText} from './AppText';
 import type {IconComponent} from './icons';
 import {SeaIllustration} from './SeaIllustration';
+import {useFontScale} from './useFontScale';
 
 const SHORT_SCREEN_HEIGHT = 700;
 
@@ -32,9 +33,9 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
-  // On a short phone the picture gives way to the next step.
-  const pictureSize =
-    useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 104 : 190;
+  // On a short phone, or with large text, the picture shrinks so that the action stays visible.
+  const scaledHeight = useWindowDimensions().height / useFontScale();
+  const pictureSize = scaledHeight < SHORT_SCREEN_HEIGHT ? 104 : 190;
   return (
     <ScrollView
       contentContainerStyle={styles.container}

@@ -61,6 +61,11 @@ it('shows the clock reading at the spot', () => {
   expect(createTestFormatter().formatTime(ULUWATU_DAWN)).toBe('06:30');
 });
 
+it('joins a time and its day period with a no-break space', () => {
+  const formatter = createTestFormatter({uses24HourClock: false});
+  expect(formatter.formatTime(ULUWATU_DAWN)).toBe('6:30\u00a0am');
+});
+
 it('calls a session Today by the date at its spot', () => {
   jest.useFakeTimers({now: new Date('2026-07-01T12:00:00Z')});
   expect(createTestFormatter().formatDay(ULUWATU_DAWN)).toBe('Today');

@@ -203,9 +203,10 @@ export function createFormatter({
         minute: '2-digit',
         hourCycle: uses24HourClock ? 'h23' : 'h12',
       });
+      // A time wraps together with its day period.
       return lowerCaseDayPeriod(
         format.format(Date.parse(startAt) + utcOffsetMin * MINUTE_MS),
-      );
+      ).replace(/\s/g, NO_BREAK_SPACE);
     },
 
     formatHour(hour) {

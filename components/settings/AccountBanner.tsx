@@ -21,7 +21,7 @@ export function AccountBanner({user}: {user: User}): ReactElement {
           aspectRatio={1}
         />
       </View>
-      <AppText variant="bodyBold" isCentered>
+      <AppText variant="bodyBold" maxFontSizeMultiplier={1.4} isCentered>
         {user.email}
       </AppText>
       <AppText variant="secondary" color="textMuted" isCentered>

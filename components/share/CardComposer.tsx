@@ -13,6 +13,7 @@ import {SegmentedControl} from '../generic/SegmentedControl';
 import {StackHeader} from '../generic/StackHeader';
 import {SwitchRow} from '../generic/SwitchRow';
 import {showToast} from '../generic/ToastHost';
+import {useFontScale} from '../generic/useFontScale';
 import {useViewCapture} from '../generic/useViewCapture';
 import {CardActions} from './CardActions';
 import {
@@ -27,12 +28,15 @@ import {useCardContent} from './useCardContent';
 
 /** The height of everything but the preview and the picker, at the default text size. */
 const CONTROLS_HEIGHT = 264;
+/** What the controls gain per unit of font scale, as the buttons stack and the label wraps. */
+const CONTROLS_GROWTH = 128;
 const PICKER_HEIGHT = 72;
 const MIN_PREVIEW_HEIGHT = 220;
 
 export function CardComposer({detail}: {detail: SessionDetail}): ReactElement {
   const {t} = useTranslation();
   const window = useWindowDimensions();
+  const fontScale = useFontScale();
   const insets = useSafeAreaInsets();
   const {hiddenView, captureContent} = useViewCapture();
   const photos = detail.media.filter(item => item.kind === 'photo');
@@ -48,6 +52,7 @@ export function CardComposer({detail}: {detail: SessionDetail}): ReactElement {
     insets.top +
     insets.bottom +
     CONTROLS_HEIGHT +
+    CONTROLS_GROWTH * Math.max(fontScale - 1, 0) +
     (photos.length > 0 ? PICKER_HEIGHT : 0);
   const maxPreviewSize = {
     width: Math.min(window.width, sizes.maxContentWidth) - 2 * spacing.lg,

@@ -102,7 +102,10 @@ export function WaveHeightSection(): ReactElement {
               ]}
               {...textProps}
             />
-            <AppText variant="secondary" color="textMuted">
+            <AppText
+              variant="secondary"
+              color="textMuted"
+              maxFontSizeMultiplier={1.4}>
               {unit}
             </AppText>
           </View>
