@@ -49,6 +49,8 @@ export function DatePicker({
 }
 
 const inputStyle: CSSProperties = {
+  boxSizing: 'border-box',
+  maxWidth: '100%',
   margin: '32px 0',
   padding: 12,
   border: 0,

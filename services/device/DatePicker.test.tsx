@@ -18,7 +18,12 @@ const props = {
   maximumDate: new Date('2026-03-08T20:00:00Z'),
   utcOffsetMin: -420,
   isDark: true,
-  colors: {surface: '#000000', text: '#FFFFFF', accent: '#FF9D6B'},
+  colors: {
+    surface: '#000000',
+    border: '#2B2B2B',
+    text: '#FFFFFF',
+    accent: '#FF9D6B',
+  },
   labels: {title: 'Start', confirm: 'Done', cancel: 'Cancel'},
   onConfirm: jest.fn(),
   onCancel: jest.fn(),

@@ -25,7 +25,11 @@ export function DatePickerSheet({
         style={styles.backdrop}
         onPress={onCancel}
       />
-      <View style={[styles.sheet, {backgroundColor: colors.surface}]}>
+      <View
+        style={[
+          styles.sheet,
+          {backgroundColor: colors.surface, borderColor: colors.border},
+        ]}>
         <DialogHeader {...headerProps} />
         <View style={styles.content}>{children}</View>
       </View>
@@ -40,6 +44,13 @@ const styles = StyleSheet.create({
     backgroundColor: 'black',
     opacity: 0.45,
   },
-  sheet: {marginTop: 'auto', borderTopLeftRadius: 20, borderTopRightRadius: 20},
+  // The border is the only edge of a black sheet over a black screen.
+  sheet: {
+    marginTop: 'auto',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+  },
   content: {alignItems: 'center', paddingBottom: 40},
 });

@@ -1,6 +1,9 @@
 import type {ReactElement} from 'react';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 
+/** Keeps both buttons and the title on the screen at large text sizes. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 interface DialogHeaderProps {
   labels: {title: string; confirm: string; cancel: string};
   colors: {text: string; accent: string};
@@ -17,15 +20,21 @@ export function DialogHeader({
   return (
     <View style={styles.header}>
       <Pressable role="button" onPress={onCancel} style={styles.button}>
-        <Text style={[styles.text, {color: colors.text}]}>{labels.cancel}</Text>
+        <Text
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={[styles.text, {color: colors.text}]}>
+          {labels.cancel}
+        </Text>
       </Pressable>
       <Text
-        numberOfLines={1}
-        style={[styles.text, styles.bold, {color: colors.text}]}>
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={[styles.text, styles.bold, styles.title, {color: colors.text}]}>
         {labels.title}
       </Text>
       <Pressable role="button" onPress={onConfirm} style={styles.button}>
-        <Text style={[styles.text, styles.bold, {color: colors.accent}]}>
+        <Text
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={[styles.text, styles.bold, {color: colors.accent}]}>
           {labels.confirm}
         </Text>
       </Pressable>
@@ -41,5 +50,6 @@ const styles = StyleSheet.create({
   },
   button: {padding: 16},
   text: {fontFamily: 'DMSans-Regular', fontSize: 16},
+  title: {flexShrink: 1, textAlign: 'center'},
   bold: {fontFamily: 'DMSans-Bold'},
 });

@@ -47,7 +47,7 @@ export interface DatePickerProps {
   utcOffsetMin: number;
   maximumDate?: Date;
   isDark: boolean;
-  colors: {surface: string; text: string; accent: string};
+  colors: {surface: string; border: string; text: string; accent: string};
   labels: {title: string; confirm: string; cancel: string};
   onConfirm: (value: Date) => void;
   onCancel: () => void;
