@@ -1,6 +1,7 @@
 // Playwright runs these functions in the page, so none may use an import's value.
 import type {ThemeId} from '../../models/preferences';
 import type {AccountController} from '../../services/account';
+import type {DeviceServices} from '../../services/device/types';
 
 interface Fiber {
   memoizedProps: Record<string, unknown> | null;
@@ -42,6 +43,25 @@ export async function applyTheme(themeId: ThemeId): Promise<void> {
     .map(props => props.value as Partial<AccountController> | undefined)
     .find(value => value?.setPreferences) as AccountController;
   await controller.setPreferences({themeId});
+}
+
+/** The browser's file chooser has no permission, so this replaces the picker's result. */
+export function denyLibraryAccess(): void {
+  const {mediaPicker} = window
+    .listReactProps(document.querySelector('#root [dir]')!, Infinity)
+    .map(props => props.value as Partial<DeviceServices> | undefined)
+    .find(value => value?.mediaPicker) as DeviceServices;
+  mediaPicker.pickFromLibrary = async () => ({status: 'permissionDenied'});
+}
+
+/** Drops zero-delay timers, which stalls work that yields between batches. Returns the undo function. */
+export function dropZeroDelayTimers(): () => void {
+  const {setTimeout: originalSetTimeout} = window;
+  Object.assign(window, {
+    setTimeout: (callback: () => void, delayMs?: number) =>
+      delayMs === 0 ? 0 : originalSetTimeout(callback, delayMs),
+  });
+  return () => Object.assign(window, {setTimeout: originalSetTimeout});
 }
 
 /** Scales text as React Native does, within its maxFontSizeMultiplier and allowFontScaling. */

@@ -117,3 +117,42 @@ test.describe(() => {
     await captureState('session-partial');
   });
 });
+
+test.describe(() => {
+  test.use({deviceSettings: {position: null}});
+
+  test('no-gps-fix', async ({
+    app,
+    captureState,
+    confirmedAccount,
+    device,
+    page,
+  }) => {
+    await device.launchAppAs(confirmedAccount);
+    await app.pressButton('common.logSession');
+    await page.getByTestId('spot-field').click();
+    await captureState('spot-picker', app.getField('spotPicker.search'));
+    await device.launchApp();
+    await app.openTab('tabs.map');
+    await app.pressButton('map.locate');
+    await captureState('map', app.getText('map.unavailableTitle'));
+    await app.openTab('tabs.settings');
+    await app.pressRow('customSpots.title');
+    await app.pressButton('customSpots.add');
+    await app.pressButton('customSpots.useLocation');
+    await captureState('new-spot', app.getText('customSpots.noFix'));
+  });
+});
+
+test('date-picker', async ({
+  app,
+  captureState,
+  confirmedAccount,
+  device,
+  page,
+}) => {
+  await device.launchAppAs(confirmedAccount);
+  await app.pressButton('common.logSession');
+  await app.pressRow('session.start');
+  await captureState('start', page.getByTestId('date-picker-input'));
+});

@@ -1,6 +1,7 @@
 import {postSession, postSpot} from '../../e2e/apiSteps';
 import {postMedia} from '../../e2e/mediaSteps';
 import {LONG_SPOT_NAME, test} from '../fixtures';
+import {denyLibraryAccess} from '../pageScripts';
 import {attachFiles, chooseSpot, chooseStars, stallRequests} from '../steps';
 
 test('attaching', async ({
@@ -36,6 +37,21 @@ test('attaching', async ({
   await captureState('gallery-upload-failed');
   await app.pressButton('gallery.photoLabel');
   await captureState('viewer-upload-failed');
+});
+
+test('library-denied', async ({
+  app,
+  captureState,
+  confirmedAccount,
+  device,
+  page,
+}) => {
+  await device.launchAppAs(confirmedAccount);
+  await app.pressButton('common.logSession');
+  await page.evaluate(denyLibraryAccess);
+  await app.pressRow('media.add');
+  await app.pressButton('media.library');
+  await captureState('notice', app.getText('media.libraryDeniedTitle'));
 });
 
 test('viewer', async ({
@@ -113,4 +129,7 @@ test('editor', async ({
   await captureState('text-sheet');
   await app.pressButton('common.done');
   await captureState('text');
+  await app.pressButton('editor.tools.crop');
+  await app.pressButton('editor.cropRatio');
+  await captureState('cropper', page.getByTestId('crop-frame'));
 });

@@ -1,4 +1,5 @@
 import {test} from '../fixtures';
+import {dropZeroDelayTimers} from '../pageScripts';
 import {chooseStars, stallRequests} from '../steps';
 
 const UNTIDY_LOGBOOK = `Date,Spot,Size,Rating,Duration,Board,Wind,Who with
@@ -72,4 +73,27 @@ test('transfer', async ({
   await captureState('offline', app.getButton('transfer.undo'));
   await app.pressButton('transfer.undo');
   await captureState('undo');
+});
+
+test('import-progress', async ({
+  app,
+  captureState,
+  confirmedAccount,
+  device,
+  page,
+}) => {
+  await device.launchAppAs(confirmedAccount);
+  await app.openTab('tabs.settings');
+  await app.pressRow('transfer.title');
+  await app.pressButton('transfer.importAction');
+  await app.chooseFiles(
+    'importFile.choose',
+    createCsvFile(Buffer.from(UNTIDY_LOGBOOK)),
+  );
+  await app.getText('importColumns.heading').waitFor();
+  const restoreTimers = await page.evaluateHandle(dropZeroDelayTimers);
+  await app.pressButton('importFile.continue');
+  await app.getText('importPreview.reading').waitFor();
+  await restoreTimers.evaluate(restore => restore());
+  await captureState('reading', app.getText('importPreview.reading'));
 });
