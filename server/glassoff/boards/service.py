@@ -17,11 +17,11 @@ def is_board_in_use(db_session: Session, board: Board) -> bool:
 
 
 def restore_as_retired(record: BoardRecord) -> BoardRecord:
-    return record.correct(deleted=False, retired=True)
+    return record.correct_fields(deleted=False, retired=True)
 
 
 def merge_board(db_session: Session, board: Board, incoming: BoardRecord) -> BoardRecord:
-    merged = BoardRecord.model_validate(board).merge(incoming)
+    merged = BoardRecord.model_validate(board).merge_record(incoming)
     if merged.deleted and is_board_in_use(db_session, board):
         merged = restore_as_retired(merged)
     return update_record(db_session, board, merged)
@@ -41,7 +41,7 @@ def update_board(
     lock_journal(db_session, owner_id)
     board = get_owned(db_session, Board, owner_id, board_id)
     stored = BoardRecord.model_validate(board)
-    incoming = stored.edit(get_sent_values(request), request.field_timestamps)
+    incoming = stored.edit_fields(get_sent_values(request), request.field_timestamps)
     return merge_board(db_session, board, incoming)
 
 
@@ -50,7 +50,9 @@ def delete_board(db_session: Session, owner_id: UUID, board_id: UUID) -> None:
     board = get_owned(db_session, Board, owner_id, board_id)
     if is_board_in_use(db_session, board):
         raise InUseError("board", board_id)
-    update_record(db_session, board, BoardRecord.model_validate(board).edit({"deleted": True}, {}))
+    update_record(
+        db_session, board, BoardRecord.model_validate(board).edit_fields({"deleted": True}, {})
+    )
 
 
 def restore_board(db_session: Session, board: Board) -> None:

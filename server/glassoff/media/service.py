@@ -33,7 +33,7 @@ def update_media(
 
 
 def remove_media(db_session: Session, media: Media) -> None:
-    run_after_commit(db_session, get_stored_files(media).remove)
+    run_after_commit(db_session, get_stored_files(media).remove_files)
     record_change(db_session, media.owner_id, "media", media.id, None)
     db_session.delete(media)
 

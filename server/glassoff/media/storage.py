@@ -44,7 +44,7 @@ class MediaFiles:
         flush_to_disk(target.file.parent)
         flush_to_disk(target.file.parent.parent)
 
-    def remove(self) -> None:
+    def remove_files(self) -> None:
         """Log a failure instead of raising it: the orphan task tries again."""
         for path in (self.file, self.thumbnail):
             try:

@@ -98,13 +98,13 @@ def commit_upload(
     try:
         media = get_or_create_media(owner_id, upload, content, storage_key)
     except ApiError:
-        files.remove()
+        files.remove_files()
         raise
     if media is None or media.storage_key != storage_key:
         # After a restore from backup, a row can be without its file.
         if media and not get_stored_files(media).file.exists():
             files.rename_to(get_stored_files(media))
-        files.remove()
+        files.remove_files()
     return media
 
 
@@ -120,4 +120,4 @@ async def store_upload(owner_id: UUID, upload: MediaUpload) -> Media | None:
         logger.error("MEDIA_DIRECTORY is not writable: %s", error)
         raise ApiError(503, "service_unavailable", "the media storage is unavailable") from error
     finally:
-        await to_thread.run_sync(temporary_files.remove)
+        await to_thread.run_sync(temporary_files.remove_files)

@@ -67,4 +67,4 @@ def read_update_request(
     if not request.note_versions and values.get("notes", stored.notes) != stored.notes:
         history = replace_newest_note(stored, request.notes, request.field_timestamps.get("notes"))
         values |= merge_notes(request, history)
-    return stored.edit(values, request.field_timestamps)
+    return stored.edit_fields(values, request.field_timestamps)

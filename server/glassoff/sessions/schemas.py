@@ -63,8 +63,8 @@ class SessionRecord(OptionalSessionFields, NoteHistory, SyncedRecord):
     stars: int
     notes: str
 
-    def merge(self, incoming: Self) -> Self:
-        return super().merge(incoming).model_copy(update=merge_notes(self, incoming))
+    def merge_record(self, incoming: Self) -> Self:
+        return super().merge_record(incoming).model_copy(update=merge_notes(self, incoming))
 
     def get_column_values(self) -> dict[str, Any]:
         json_values = self.model_dump(mode="json", include=JSON_COLUMNS)

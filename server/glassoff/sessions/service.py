@@ -46,7 +46,9 @@ def save_session(
         record = insert_record(db_session, SurfSession, owner_id, incoming)
     else:
         row = get_owned(db_session, SurfSession, owner_id, request.id)
-        record = update_record(db_session, row, SessionRecord.model_validate(row).merge(incoming))
+        record = update_record(
+            db_session, row, SessionRecord.model_validate(row).merge_record(incoming)
+        )
     restore_references(db_session, record, spot, board)
     return record
 
@@ -63,7 +65,7 @@ def update_session(
     board = get_board(db_session, owner_id, request.board_id)
     stored = SessionRecord.model_validate(row)
     incoming = read_update_request(request, stored, spot.time_zone)
-    record = update_record(db_session, row, stored.merge(incoming))
+    record = update_record(db_session, row, stored.merge_record(incoming))
     restore_references(db_session, record, spot, board)
     return record
 
@@ -84,5 +86,5 @@ def correct_captured_conditions(
     db_session: Session, surf_session: SurfSession, capture: CapturedConditions
 ) -> None:
     """`surf_session` must have been read under `lock_journal`."""
-    record = SessionRecord.model_validate(surf_session).correct(captured_conditions=capture)
+    record = SessionRecord.model_validate(surf_session).correct_fields(captured_conditions=capture)
     update_record(db_session, surf_session, record, "conditions")

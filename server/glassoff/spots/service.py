@@ -32,7 +32,7 @@ def correct_duplicate_name(db_session: Session, owner_id: UUID, record: SpotReco
     other_spots = select_owned(Spot, owner_id).filter_by(deleted=False).where(Spot.id != record.id)
     other_names = db_session.scalars(other_spots.with_only_columns(col(Spot.name)))
     name = make_name_unique(record.name, other_names)
-    return record if name == record.name else record.correct(name=name)
+    return record if name == record.name else record.correct_fields(name=name)
 
 
 def assign_tide_station(record: SpotRecord) -> SpotRecord:
@@ -41,9 +41,9 @@ def assign_tide_station(record: SpotRecord) -> SpotRecord:
 
 
 def merge_spot(db_session: Session, spot: Spot, incoming: SpotRecord) -> SpotRecord:
-    merged = SpotRecord.model_validate(spot).merge(incoming)
+    merged = SpotRecord.model_validate(spot).merge_record(incoming)
     if merged.deleted and is_spot_in_use(db_session, spot):
-        merged = merged.correct(deleted=False)
+        merged = merged.correct_fields(deleted=False)
     merged = correct_duplicate_name(db_session, spot.owner_id, merged)
     return update_record(db_session, spot, assign_tide_station(merged))
 
@@ -63,7 +63,7 @@ def update_spot(
     lock_journal(db_session, owner_id)
     spot = get_owned(db_session, Spot, owner_id, spot_id)
     stored = SpotRecord.model_validate(spot)
-    incoming = stored.edit(get_sent_values(request), request.field_timestamps)
+    incoming = stored.edit_fields(get_sent_values(request), request.field_timestamps)
     return merge_spot(db_session, spot, incoming)
 
 
@@ -72,10 +72,12 @@ def delete_spot(db_session: Session, owner_id: UUID, spot_id: UUID) -> None:
     spot = get_owned(db_session, Spot, owner_id, spot_id)
     if is_spot_in_use(db_session, spot):
         raise InUseError("spot", spot_id)
-    update_record(db_session, spot, SpotRecord.model_validate(spot).edit({"deleted": True}, {}))
+    update_record(
+        db_session, spot, SpotRecord.model_validate(spot).edit_fields({"deleted": True}, {})
+    )
 
 
 def restore_spot(db_session: Session, spot: Spot) -> None:
     """Undo the delete of a spot that a session has just referenced."""
-    restored = SpotRecord.model_validate(spot).correct(deleted=False)
+    restored = SpotRecord.model_validate(spot).correct_fields(deleted=False)
     update_record(db_session, spot, correct_duplicate_name(db_session, spot.owner_id, restored))

@@ -58,7 +58,7 @@ class SyncedRecord(ApiModel):
     def get_timestamp(self, register_name: str) -> str:
         return self.field_timestamps.get(register_name, OLDEST_TIMESTAMP)
 
-    def merge(self, incoming: Self) -> Self:
+    def merge_record(self, incoming: Self) -> Self:
         """For each register, the higher timestamp wins; on a tie the stored value stays."""
         values: dict[str, Any] = {}
         timestamps = dict(self.field_timestamps)
@@ -68,7 +68,7 @@ class SyncedRecord(ApiModel):
                 values |= {field: getattr(incoming, field) for field in fields}
         return self.model_copy(update=values | {"field_timestamps": timestamps})
 
-    def edit(self, values: Mapping[str, object], timestamps: Mapping[str, str]) -> Self:
+    def edit_fields(self, values: Mapping[str, object], timestamps: Mapping[str, str]) -> Self:
         """Build the record of a PATCH. A register without a timestamp gets the current time."""
         new_timestamps = {
             name: timestamps.get(name) or create_current_timestamp(self.get_timestamp(name))
@@ -76,7 +76,7 @@ class SyncedRecord(ApiModel):
         }
         return self._replace_values(values, new_timestamps)
 
-    def correct(self, **values: object) -> Self:
+    def correct_fields(self, **values: object) -> Self:
         """Apply a server correction, timestamped just above the values that it replaces."""
         new_timestamps = {
             name: create_correction_timestamp(self.get_timestamp(name))

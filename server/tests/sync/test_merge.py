@@ -28,7 +28,7 @@ def test_merge_matches_the_shared_vector(case: Json) -> None:
         create_record(case["entity"], case[side]) for side in ("stored", "incoming", "expected")
     )
 
-    assert stored.merge(incoming) == expected
+    assert stored.merge_record(incoming) == expected
 
 
 @st.composite
@@ -56,6 +56,6 @@ def test_order_and_repetition_of_writes_do_not_matter(
     initial = create_record("session", {})
     shuffled_writes = data.draw(st.permutations(writes * 2))
 
-    merged = reduce(SessionRecord.merge, shuffled_writes, initial)
+    merged = reduce(SessionRecord.merge_record, shuffled_writes, initial)
 
-    assert merged == reduce(SessionRecord.merge, writes, initial)
+    assert merged == reduce(SessionRecord.merge_record, writes, initial)
