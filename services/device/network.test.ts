@@ -3,7 +3,7 @@ import type {NetInfoState} from '@react-native-community/netinfo';
 
 import {createNetworkMonitor} from './network';
 
-function subscribe() {
+function subscribeListener() {
   const listener = jest.fn();
   const unsubscribe = createNetworkMonitor('https://api.example.com').subscribe(
     listener,
@@ -17,7 +17,7 @@ function subscribe() {
 }
 
 it('tests reachability against our own server only', () => {
-  subscribe();
+  subscribeListener();
   expect(NetInfo.configure).toHaveBeenLastCalledWith(
     expect.objectContaining({
       useNativeReachability: false,
@@ -35,14 +35,14 @@ it.each([
 ])(
   'maps isConnected %s and isInternetReachable %s to %s',
   async (isConnected, isReachable, expected) => {
-    const {listener, emitState} = subscribe();
+    const {listener, emitState} = subscribeListener();
     await emitState(isConnected, isReachable);
     expect(listener.mock.calls).toEqual([[expected]]);
   },
 );
 
 it('reports only changes', async () => {
-  const {listener, emitState} = subscribe();
+  const {listener, emitState} = subscribeListener();
   await emitState(true, null);
   await emitState(true, true);
   await emitState(false, false);
@@ -50,7 +50,7 @@ it('reports only changes', async () => {
 });
 
 it('drops a pending state after unsubscribing', async () => {
-  const {listener, emitState, unsubscribe} = subscribe();
+  const {listener, emitState, unsubscribe} = subscribeListener();
   const delivery = emitState(true, true);
   unsubscribe();
   await delivery;
