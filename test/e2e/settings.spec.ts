@@ -37,11 +37,16 @@ test('the black theme applies at once and after a restart (acceptance check 11)'
 
   await choosePreference(page, 'Black');
   await expect.poll(() => getBackgroundColor(page, 'Settings')).toBe(BLACK);
-  await openSettingsRow(page, 'Boards');
-  expect(await getBackgroundColor(page, 'No boards yet')).toBe(BLACK);
+  // The restart follows the stored choice at once, so it must already be queued for the server.
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some(value => value.includes('"oled"')),
+  );
   await device.launchApp();
 
   expect(await getBackgroundColor(page, 'Journal')).toBe(BLACK);
+  await openTab(page, 'Settings');
+  await openSettingsRow(page, 'Boards');
+  expect(await getBackgroundColor(page, 'No boards yet')).toBe(BLACK);
   await device.setOnline(true);
   await expect
     .poll(async () => (await surfer.api.get('/account')).data.themeId)
